@@ -1,0 +1,3 @@
+import { defineMessages } from './defineMessages';
+
+export const citySheet = defineMessages({ en: {}, ru: {}, es: {}, fr: {} });

@@ -1,0 +1,6 @@
+/** Feedback is best effort: no method throws or reports a failure. */
+export interface HapticFeedback {
+  playSelection(): void;
+  playImpact(): void;
+  playSuccess(): void;
+}

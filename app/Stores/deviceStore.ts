@@ -1,0 +1,57 @@
+import { MS_PER_MINUTE } from '@Domain/duration';
+import { buildFixedOffsetZone, isKnownTimeZone } from '@Domain/timeZone';
+import type { DeviceEnvironment, DeviceSettings } from '@Services/DeviceEnvironment';
+import type { Unsubscribe } from '@Utils/emitter';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export interface DeviceState extends Omit<DeviceSettings, 'timeZone' | 'utcOffsetMinutes'> {
+  /** The current instant, truncated to the minute. */
+  now: number;
+  /** The user's zone. Always accepted by the functions of @Domain/timeZone. */
+  timeZone: string;
+  /** False if `timeZone` is a fixed offset substituted for a device zone unknown to the zone data. */
+  isTimeZoneKnown: boolean;
+}
+
+export type DeviceStore = StoreApi<DeviceState>;
+
+export function createDeviceStore(environment: DeviceEnvironment): DeviceStore {
+  return createStore(() => readDeviceState(environment));
+}
+
+/** Rereads the clock and the device settings. */
+export function refreshDeviceStore(store: DeviceStore, environment: DeviceEnvironment): void {
+  store.setState(readDeviceState(environment));
+}
+
+/** Runs the app's only clock timer: on each minute boundary, and only in the foreground. */
+export function startMinuteTimer(store: DeviceStore, environment: DeviceEnvironment): Unsubscribe {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function refreshAndReschedule(): void {
+    clearTimeout(timer);
+    refreshDeviceStore(store, environment);
+    const { now, isForeground } = store.getState();
+    if (isForeground) {
+      timer = setTimeout(refreshAndReschedule, now + MS_PER_MINUTE - environment.getNow());
+    }
+  }
+
+  refreshAndReschedule();
+  const unsubscribe = environment.onSettingsChange(refreshAndReschedule);
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
+  };
+}
+
+function readDeviceState(environment: DeviceEnvironment): DeviceState {
+  const { timeZone, utcOffsetMinutes, ...settings } = environment.getSettings();
+  const isTimeZoneKnown = timeZone !== null && isKnownTimeZone(timeZone);
+  return {
+    ...settings,
+    now: Math.floor(environment.getNow() / MS_PER_MINUTE) * MS_PER_MINUTE,
+    timeZone: isTimeZoneKnown ? timeZone : buildFixedOffsetZone(utcOffsetMinutes),
+    isTimeZoneKnown,
+  };
+}

@@ -1,0 +1,12 @@
+/** Caches the results of `computeValue` without eviction. Use it for small key domains only. */
+export function memoize<Key, Value>(computeValue: (key: Key) => Value): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
+  return (key) => {
+    let value = cache.get(key);
+    if (value === undefined) {
+      value = computeValue(key);
+      cache.set(key, value);
+    }
+    return value;
+  };
+}

@@ -1,0 +1,13 @@
+import type { KeyValueStorage } from '@Services/KeyValueStorage';
+
+export class MemoryKeyValueStorage implements KeyValueStorage {
+  private readonly values = new Map<string, string>();
+
+  getString(key: string): string | undefined {
+    return this.values.get(key);
+  }
+
+  setString(key: string, value: string): void {
+    this.values.set(key, value);
+  }
+}
