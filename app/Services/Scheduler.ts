@@ -16,6 +16,8 @@ export interface ReminderNotification {
   body: string;
   sound: string;
   timeSensitive: boolean;
+  /** Translated name of the Android channel for `sound` and `timeSensitive`. */
+  channelName: string;
 }
 
 export interface PendingNotification {
@@ -28,9 +30,13 @@ export interface Scheduler {
   getAccess(): Promise<NotificationAccess>;
   requestPermission(): Promise<NotificationAccess>;
   openExactAlarmSettings(): Promise<void>;
-  /** A notification replaces the pending notification with the same id. */
+  /**
+   * A notification replaces the pending notification with the same id. If one entry fails, the
+   * others are still scheduled and the call rejects.
+   */
   scheduleOccurrences(notifications: ReminderNotification[]): Promise<void>;
   cancelNotifications(ids: string[]): Promise<void>;
+  /** Includes due notifications that the system has not delivered yet. */
   getPendingNotifications(): Promise<PendingNotification[]>;
   onDelivery(listener: () => void): Unsubscribe;
   /** Fires once per press, including the press that launched the app. */
