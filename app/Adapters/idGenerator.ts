@@ -1,0 +1,6 @@
+import type { IdGenerator } from '@Services/IdGenerator';
+import { randomUUID } from 'expo-crypto';
+
+export function createIdGenerator(): IdGenerator {
+  return { generateUuid: randomUUID };
+}
