@@ -84,6 +84,7 @@ export class FakeScheduler implements Scheduler {
   }
 
   pressNotification(reminderId: string): void {
+    this.deliveryEmitter.emitEvent();
     this.pressEmitter.emitEvent(reminderId);
   }
 }

@@ -38,7 +38,8 @@ export interface Scheduler {
   cancelNotifications(ids: string[]): Promise<void>;
   /** Includes due notifications that the system has not delivered yet. */
   getPendingNotifications(): Promise<PendingNotification[]>;
+  /** Fires when a notification is delivered or pressed; iOS reports no background delivery. */
   onDelivery(listener: () => void): Unsubscribe;
-  /** Fires once per press, including the press that launched the app. */
+  /** Fires once per press. A press without a listener, as at launch, goes to the next listener. */
   onPress(listener: (reminderId: string) => void): Unsubscribe;
 }

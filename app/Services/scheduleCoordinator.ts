@@ -1,16 +1,13 @@
 import { MS_PER_MINUTE } from '@Domain/duration';
 import type { DeviceState } from '@Stores/deviceStore';
 import type { Unsubscribe } from '@Utils/emitter';
+import { isFulfilled } from '@Utils/isFulfilled';
 import { createSerialQueue } from '@Utils/serialQueue';
 import { withTimeout } from '@Utils/withTimeout';
 
 import type { PermissionStatus } from './PermissionStatus';
 import type { NotificationAccess } from './Scheduler';
-import {
-  createScheduleReconciler,
-  isFulfilled,
-  type ScheduleDependencies,
-} from './scheduleReconciler';
+import { createScheduleReconciler, type ScheduleDependencies } from './scheduleReconciler';
 
 /** The only owner of the pending notifications and the only writer of the delivery store. */
 export interface ScheduleCoordinator {
@@ -93,7 +90,7 @@ export function createScheduleCoordinator(dependencies: ScheduleDependencies): S
     await isFulfilled(refreshAccess());
     if (stores.delivery.getState().permission === 'unknown') {
       // The prompt waits for the user, so it has no timeout.
-      await isFulfilled(scheduler.requestPermission().then(storeAccess));
+      await isFulfilled(scheduler.requestPermission().then(storeAccess, refreshAccess));
     }
     requestRebuild();
     return stores.delivery.getState().permission;

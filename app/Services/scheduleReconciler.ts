@@ -2,6 +2,7 @@ import { MS_PER_DAY, MS_PER_SECOND } from '@Domain/duration';
 import type { Reminder } from '@Domain/reminder';
 import { buildSchedulePlan, isActiveReminder } from '@Domain/schedulePlan';
 import type { Stores } from '@Stores/createStores';
+import { isFulfilled } from '@Utils/isFulfilled';
 import { withTimeout } from '@Utils/withTimeout';
 import { shallow } from 'zustand/vanilla/shallow';
 
@@ -60,8 +61,9 @@ export function createScheduleReconciler({
     now: number,
   ): boolean {
     const writtenNotification = writtenById.get(notification.id);
-    if (notification.fireInstant - now < REWRITE_MARGIN_MS)
+    if (notification.fireInstant - now < REWRITE_MARGIN_MS) {
       return !isPending && !writtenNotification;
+    }
     return !isPending || !shallow(writtenNotification, notification);
   }
 
@@ -105,14 +107,6 @@ export function createScheduleReconciler({
     invalidateNotifications: () => writtenById.clear(),
     getEarliestFireInstant: () => earliestFireInstant,
   };
-}
-
-/** Resolves to true if `operation` fulfills and to false if it rejects. */
-export function isFulfilled(operation: Promise<unknown>): Promise<boolean> {
-  return operation.then(
-    () => true,
-    () => false,
-  );
 }
 
 /** Returns the notifications of active reminders that the system is about to deliver. */

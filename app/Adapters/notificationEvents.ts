@@ -1,0 +1,78 @@
+import notifee, { type Event, EventType, type Notification } from '@notifee/react-native';
+import type { KeyValueStorage } from '@Services/KeyValueStorage';
+import type { Scheduler } from '@Services/Scheduler';
+import { readStoredValue, writeStoredValue } from '@Services/storedValue';
+import { createEmitter } from '@Utils/emitter';
+import { isFulfilled } from '@Utils/isFulfilled';
+import * as z from 'zod/mini';
+
+import { parsePayload } from './notificationPayload';
+
+const PRESSED_IDS_KEY = 'pressedNotificationIds';
+const MAX_PRESSED_ID_COUNT = 50;
+
+export interface NotificationEvents extends Pick<Scheduler, 'onDelivery' | 'onPress'> {
+  /** Forwards a foreground or background event of notifee to the listeners. Never rejects. */
+  handleEvent(event: Event): Promise<void>;
+}
+
+/**
+ * A press arrives as a foreground event, a background event, the initial notification, or several
+ * of these. Android also repeats the initial notification when it restores the app from Recents,
+ * so the ids of handled presses are stored.
+ */
+export function createNotificationEvents(storage: KeyValueStorage): NotificationEvents {
+  const deliveryEmitter = createEmitter();
+  const pressEmitter = createEmitter<string>();
+  let pressedIds = readStoredValue(storage, PRESSED_IDS_KEY, z.array(z.string()), []);
+  let pressListenerCount = 0;
+  let bufferedReminderId: string | null = null;
+
+  function flushBufferedPress(): void {
+    const reminderId = bufferedReminderId;
+    if (reminderId === null || pressListenerCount === 0) return;
+    bufferedReminderId = null;
+    pressEmitter.emitEvent(reminderId);
+  }
+
+  async function handlePress(payload: Notification | undefined): Promise<void> {
+    const notification = parsePayload(payload);
+    if (!notification || pressedIds.includes(notification.id)) return;
+    pressedIds = [notification.id, ...pressedIds].slice(0, MAX_PRESSED_ID_COUNT);
+    bufferedReminderId = notification.reminderId;
+    flushBufferedPress();
+    writeStoredValue(storage, PRESSED_IDS_KEY, pressedIds);
+  }
+
+  async function handleInitialNotification(): Promise<void> {
+    await handlePress((await notifee.getInitialNotification())?.notification);
+  }
+
+  async function handleEvent({ type, detail }: Event): Promise<void> {
+    if (isDeliveryEvent(type)) deliveryEmitter.emitEvent();
+    if (type === EventType.PRESS) await isFulfilled(handlePress(detail.notification));
+  }
+
+  notifee.onForegroundEvent((event) => void handleEvent(event));
+
+  return {
+    handleEvent,
+    onDelivery: deliveryEmitter.addListener,
+    onPress(listener) {
+      const removeListener = pressEmitter.addListener(listener);
+      pressListenerCount += 1;
+      flushBufferedPress();
+      // Read here, not at creation: a headless start has no Android activity to read it from.
+      void isFulfilled(handleInitialNotification());
+      return () => {
+        removeListener();
+        pressListenerCount -= 1;
+      };
+    },
+  };
+}
+
+/** False for the event that scheduling itself emits; a rebuild on that event would loop. */
+export function isDeliveryEvent(type: EventType): boolean {
+  return type === EventType.DELIVERED || type === EventType.PRESS;
+}
