@@ -7,7 +7,7 @@ import { widgetSelectionSchema } from './widgetSelection';
 export const RECORD_FORMAT_VERSION = 1;
 export const WIDGET_SELECTION_KEY = 'widgetSelection';
 
-const userRecordSchema = z.discriminatedUnion('kind', [
+export const userRecordSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('savedCity'), value: savedCitySchema }),
   z.object({ kind: z.literal('reminder'), value: reminderSchema }),
   z.object({ kind: z.literal('widgetSelection'), value: widgetSelectionSchema }),
@@ -49,6 +49,11 @@ export function getRecordKey(record: UserRecord): string {
 
 export function serializeRecord(record: UserRecord): string {
   return JSON.stringify({ version: RECORD_FORMAT_VERSION, record });
+}
+
+/** Returns the key and the payload under which the database and the sync store hold `record`. */
+export function getRecordEntry(record: UserRecord): [key: string, payload: string] {
+  return [getRecordKey(record), serializeRecord(record)];
 }
 
 /** Returns null if `payload` is invalid, has a newer format version, or does not belong to `key`. */

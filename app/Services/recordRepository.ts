@@ -1,11 +1,10 @@
+import { parseCheckpoint, type SyncCheckpoint } from '@Domain/syncCheckpoint';
 import {
-  getRecordKey,
+  getRecordEntry,
   parseRecord,
   type RecordChanges,
-  serializeRecord,
   type UserRecord,
 } from '@Domain/userRecord';
-import { withTimeout } from '@Utils/withTimeout';
 
 import type { OpenDatabase, SqlDatabase } from './SqlDatabase';
 import { openMigratedDatabase } from './userDatabase';
@@ -16,9 +15,13 @@ export interface StoredRecords {
   invalidRecordCount: number;
 }
 
+/** The calls have no timeout, so that a caller can observe a write that completes late. */
 export interface RecordRepository {
   readRecords(): Promise<StoredRecords>;
   writeChanges(changes: RecordChanges): Promise<void>;
+  /** Resolves to null before the first sync, and if the stored checkpoint is invalid. */
+  readCheckpoint(): Promise<SyncCheckpoint | null>;
+  writeCheckpoint(checkpoint: SyncCheckpoint): Promise<void>;
 }
 
 export function createRecordRepository(openDatabase: OpenDatabase): RecordRepository {
@@ -47,14 +50,29 @@ export function createRecordRepository(openDatabase: OpenDatabase): RecordReposi
     await userDatabase.executeTransaction([
       ...upsertedRecords.map((record) => ({
         sql: 'INSERT OR REPLACE INTO records (key, payload) VALUES (?, ?)',
-        parameters: [getRecordKey(record), serializeRecord(record)],
+        parameters: getRecordEntry(record),
       })),
       ...purgedKeys.map((key) => ({ sql: 'DELETE FROM records WHERE key = ?', parameters: [key] })),
     ]);
   }
 
-  return {
-    readRecords: () => withTimeout(readRecords(), 'readRecords'),
-    writeChanges: (changes) => withTimeout(writeChanges(changes), 'writeChanges'),
-  };
+  async function readCheckpoint(): Promise<SyncCheckpoint | null> {
+    const userDatabase = await getDatabase();
+    const [row] = await userDatabase.queryRows<{ payload: string }>(
+      'SELECT payload FROM sync_checkpoint',
+    );
+    return row ? parseCheckpoint(row.payload) : null;
+  }
+
+  async function writeCheckpoint(checkpoint: SyncCheckpoint): Promise<void> {
+    const userDatabase = await getDatabase();
+    await userDatabase.executeTransaction([
+      {
+        sql: 'INSERT OR REPLACE INTO sync_checkpoint (id, payload) VALUES (1, ?)',
+        parameters: [JSON.stringify(checkpoint)],
+      },
+    ]);
+  }
+
+  return { readRecords, writeChanges, readCheckpoint, writeCheckpoint };
 }

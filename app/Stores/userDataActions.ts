@@ -1,4 +1,4 @@
-import { type Reminder, type ReminderContent, reminderSchema } from '@Domain/reminder';
+import { type Reminder, type ReminderContent } from '@Domain/reminder';
 import { getAppendOrder, MAX_SAVED_CITY_COUNT, moveSavedCity } from '@Domain/savedCity';
 import {
   getNextUpdatedAt,
@@ -6,6 +6,7 @@ import {
   getReminderKey,
   getSavedCityKey,
   type UserRecord,
+  userRecordSchema,
 } from '@Domain/userRecord';
 import type { DeviceEnvironment } from '@Services/DeviceEnvironment';
 import type { IdGenerator } from '@Services/IdGenerator';
@@ -40,7 +41,7 @@ export function createUserDataActions(
   environment: DeviceEnvironment,
   idGenerator: IdGenerator,
 ): UserDataActions {
-  /** Stores the records from `buildRecords` with an `updatedAt` newer than their stored version. */
+  /** Validates and stores the built records, with an `updatedAt` newer than the stored one. */
   function writeRecords(
     buildRecords: (state: UserDataState, timestamp: string) => UserRecord[],
   ): Promise<void> {
@@ -48,7 +49,7 @@ export function createUserDataActions(
       const now = environment.getNow();
       const upsertedRecords = buildRecords(state, new Date(now).toISOString()).map((record) => {
         const updatedAt = getNextUpdatedAt(state.records.get(getRecordKey(record)), now);
-        return updateRecordValue(record, { updatedAt });
+        return userRecordSchema.parse(updateRecordValue(record, { updatedAt }));
       });
       return { upsertedRecords, purgedKeys: [] };
     });
@@ -95,10 +96,9 @@ export function createUserDataActions(
     restoreCity: (cityId) => setDeleted(getSavedCityKey(cityId), false),
 
     saveReminder: (id, content, state) =>
-      writeRecords((_state, updatedAt) => {
-        const value = reminderSchema.parse({ ...content, id, state, updatedAt, deleted: false });
-        return [{ kind: 'reminder', value }];
-      }),
+      writeRecords((_state, updatedAt) => [
+        { kind: 'reminder', value: { ...content, id, state, updatedAt, deleted: false } },
+      ]),
 
     setReminderState: (reminderId, state) =>
       writeRecords(({ reminders }) => {

@@ -3,6 +3,7 @@ import { compareSavedCities, type SavedCity } from '@Domain/savedCity';
 import { getRecordKey, type RecordChanges, type UserRecordMap } from '@Domain/userRecord';
 import type { RecordRepository } from '@Services/recordRepository';
 import { createSerialQueue } from '@Utils/serialQueue';
+import { withTimeout } from '@Utils/withTimeout';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
@@ -25,7 +26,7 @@ export interface UserDataState extends RecordViews {
   loadRecords(): Promise<void>;
   /**
    * Runs `computeChanges` after all earlier writes, stores its result, then updates the state.
-   * Rejects, and leaves the state unchanged, if the write fails.
+   * Rejects, and leaves the state unchanged, if the write fails or times out.
    */
   commitChanges(computeChanges: (state: UserDataState) => RecordChanges): Promise<void>;
 }
@@ -35,42 +36,57 @@ export type UserDataStore = StoreApi<UserDataState>;
 export function createUserDataStore(repository: RecordRepository): UserDataStore {
   const enqueueTask = createSerialQueue();
 
-  return createStore<UserDataState>((setState, getState) => ({
+  const store = createStore<UserDataState>(() => ({
     loadStatus: 'loading',
     records: new Map(),
     invalidRecordCount: 0,
     savedCities: [],
     reminders: [],
     widgetCityIds: [],
-
     loadRecords: () =>
       enqueueTask(async () => {
-        if (getState().loadStatus === 'ready') return;
-        const storedRecords = await repository.readRecords().catch(() => null);
-        if (!storedRecords) return setState({ loadStatus: 'failed' });
-        setState({
-          ...storedRecords,
-          ...deriveViews(storedRecords.records, getState()),
-          loadStatus: 'ready',
-        });
+        if (store.getState().loadStatus !== 'ready') await readRecords();
       }),
-
-    commitChanges: (computeChanges) =>
-      enqueueTask(async () => {
-        const state = getState();
-        if (state.loadStatus !== 'ready') {
-          throw new Error(`loadStatus must be "ready" to write, received "${state.loadStatus}"`);
-        }
-        const changes = computeChanges(state);
-        if (changes.upsertedRecords.length === 0 && changes.purgedKeys.length === 0) return;
-
-        await repository.writeChanges(changes);
-        const records = new Map(state.records);
-        changes.upsertedRecords.forEach((record) => records.set(getRecordKey(record), record));
-        changes.purgedKeys.forEach((key) => records.delete(key));
-        setState({ records, ...deriveViews(records, state) });
-      }),
+    commitChanges: (computeChanges) => enqueueTask(() => writeChanges(computeChanges)),
   }));
+
+  async function readRecords(): Promise<void> {
+    const stored = await withTimeout(repository.readRecords(), 'readRecords').catch(() => null);
+    if (!stored) return store.setState({ loadStatus: 'failed' });
+    const views = deriveViews(stored.records, store.getState());
+    store.setState({ ...stored, ...views, loadStatus: 'ready' });
+  }
+
+  async function writeChanges(
+    computeChanges: (state: UserDataState) => RecordChanges,
+  ): Promise<void> {
+    const state = store.getState();
+    if (state.loadStatus !== 'ready') {
+      throw new Error(`loadStatus must be "ready" to write, received "${state.loadStatus}"`);
+    }
+    const changes = computeChanges(state);
+    if (changes.upsertedRecords.length === 0 && changes.purgedKeys.length === 0) return;
+
+    const write = repository.writeChanges(changes);
+    try {
+      await withTimeout(write, 'writeChanges');
+    } catch (error) {
+      void reloadAfterLateWrite(write);
+      throw error;
+    }
+    const records = new Map(state.records);
+    changes.upsertedRecords.forEach((record) => records.set(getRecordKey(record), record));
+    changes.purgedKeys.forEach((key) => records.delete(key));
+    store.setState({ records, ...deriveViews(records, state) });
+  }
+
+  /** A write that timed out can still commit, and the state must then match the database again. */
+  async function reloadAfterLateWrite(write: Promise<void>): Promise<void> {
+    const [result] = await Promise.allSettled([write]);
+    if (result.status === 'fulfilled') await enqueueTask(readRecords);
+  }
+
+  return store;
 }
 
 function deriveViews(records: UserRecordMap, previousViews: RecordViews): RecordViews {
