@@ -89,7 +89,8 @@ function buildRecurrenceRule(event: CalendarEvent): RecurrenceRule {
   if (isDailyEvent(event)) return { frequency: Frequency.DAILY };
   return {
     frequency: Frequency.WEEKLY,
-    // EventKit numbers the weekdays from 1 for Sunday to 7 for Saturday.
-    daysOfTheWeek: event.repeatDays.map((isoWeekday) => ({ dayOfTheWeek: (isoWeekday % 7) + 1 })),
+    // The Swift enum that decodes this value is ISO (Monday is 1). The TypeScript enum
+    // `DayOfTheWeek` starts at Sunday, so its members would move every event by one day.
+    daysOfTheWeek: event.repeatDays.map((isoWeekday) => ({ dayOfTheWeek: isoWeekday })),
   };
 }
