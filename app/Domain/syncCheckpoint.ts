@@ -27,12 +27,12 @@ export function buildEmptyCheckpoint(accountId: string, now: number): SyncCheckp
   return { accountId, lastSyncAt: now, observations: {} };
 }
 
-/** Returns null if `payload` is invalid. */
-export function parseCheckpoint(payload: string): SyncCheckpoint | null {
+/** An invalid `payload` gives a checkpoint of no account, so the user must confirm the next sync. */
+export function parseCheckpoint(payload: string): SyncCheckpoint {
   try {
     return syncCheckpointSchema.parse(JSON.parse(payload));
   } catch {
-    return null;
+    return buildEmptyCheckpoint('', 0);
   }
 }
 

@@ -19,7 +19,7 @@ export interface StoredRecords {
 export interface RecordRepository {
   readRecords(): Promise<StoredRecords>;
   writeChanges(changes: RecordChanges): Promise<void>;
-  /** Resolves to null before the first sync, and if the stored checkpoint is invalid. */
+  /** Resolves to null before the first sync. */
   readCheckpoint(): Promise<SyncCheckpoint | null>;
   writeCheckpoint(checkpoint: SyncCheckpoint): Promise<void>;
 }

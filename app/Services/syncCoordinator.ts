@@ -118,7 +118,8 @@ export function createSyncCoordinator(dependencies: SyncCoordinatorDependencies)
     queuedSync ??= enqueueTask(async () => {
       queuedSync = null;
       const outcome = await attemptSync().catch((): SyncOutcome => 'requestFailed');
-      publishStatus(outcome);
+      // A queued sync supersedes this outcome.
+      if (!queuedSync) publishStatus(outcome);
       updateRetryTimer(outcome);
     });
     return queuedSync;
