@@ -2,6 +2,11 @@ import { defineMessages } from './defineMessages';
 
 export const sounds = defineMessages({
   en: {
+    title: 'Sound',
+    play: 'Play {{name}}',
+    stop: 'Stop {{name}}',
+    defaultHint: 'Set in your phone’s settings. No preview here.',
+    playFailed: 'Couldn’t play that sound. Please try again.',
     names: {
       default: 'System default',
       chime: 'Chime',
@@ -12,6 +17,11 @@ export const sounds = defineMessages({
     },
   },
   ru: {
+    title: 'Звук',
+    play: 'Прослушать: {{name}}',
+    stop: 'Остановить: {{name}}',
+    defaultHint: 'Задаётся в настройках телефона. Здесь его не прослушать.',
+    playFailed: 'Не удалось воспроизвести звук. Попробуйте ещё раз.',
     names: {
       default: 'Стандартный',
       chime: 'Перезвон',
@@ -22,6 +32,11 @@ export const sounds = defineMessages({
     },
   },
   es: {
+    title: 'Sonido',
+    play: 'Reproducir {{name}}',
+    stop: 'Detener {{name}}',
+    defaultHint: 'Se elige en los ajustes del teléfono. Aquí no se puede escuchar.',
+    playFailed: 'No se pudo reproducir el sonido. Vuelve a intentarlo.',
     names: {
       default: 'Del sistema',
       chime: 'Carillón',
@@ -32,6 +47,11 @@ export const sounds = defineMessages({
     },
   },
   fr: {
+    title: 'Son',
+    play: 'Écouter {{name}}',
+    stop: 'Arrêter {{name}}',
+    defaultHint: 'Défini dans les réglages du téléphone. Pas d’aperçu ici.',
+    playFailed: 'Impossible de lire ce son. Veuillez réessayer.',
     names: {
       default: 'Son du système',
       chime: 'Carillon',

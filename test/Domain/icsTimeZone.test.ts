@@ -112,6 +112,22 @@ describe('observances', () => {
 });
 
 describe('expansion by ical.js', () => {
+  it('follows the Ramadan clock changes of Casablanca', () => {
+    const reminder = buildReminder({
+      timeZone: 'Africa/Casablanca',
+      repeat: 'custom',
+      customDays: [1],
+    });
+
+    const instants = expandIcsFile(buildIcsFile(reminder, Date.parse('2026-02-08T00:00Z')), 7);
+
+    expect([instants[0], instants[1], instants[6]]).toEqual([
+      '2026-02-09T08:00Z',
+      '2026-02-16T09:00Z',
+      '2026-03-23T08:00Z',
+    ]);
+  });
+
   it('yields the offset on both sides of each transition of every zone for ten years', () => {
     const mismatches = moment.tz.names().flatMap((timeZone) => {
       const zone = new ICAL.Timezone(parseZone(timeZone));
