@@ -122,5 +122,7 @@ export function createLocationCoordinator({
 }
 
 function buildLocation(city: ClockLocation | null, timeZone: string): ClockLocation {
-  return city ? { ...city, timeZone } : buildZoneLocation(timeZone);
+  if (!city) return buildZoneLocation(timeZone);
+  const { id, names, countryCode, countryNames, population } = city;
+  return { id, names, countryCode, countryNames, population, timeZone };
 }

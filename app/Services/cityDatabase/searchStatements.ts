@@ -7,6 +7,10 @@ export const MAX_RESULT_COUNT = 50;
 const LAST_CODE_POINT = '\u{10ffff}';
 
 const ALL_TERMS = 'cities.terms || regions.terms || countries.terms';
+const AREA_SOURCES = {
+  countries: 'countries CROSS JOIN regions ON country_code = code',
+  regions: 'regions',
+};
 const LARGEST_FIRST = `ORDER BY rank LIMIT ${MAX_RESULT_COUNT}`;
 
 /**
@@ -14,18 +18,30 @@ const LARGEST_FIRST = `ORDER BY rank LIMIT ${MAX_RESULT_COUNT}`;
  * selects the `rank` of its largest matches. `words` has at least one entry.
  */
 export function buildMatchStatements(words: string[]): SqlStatement[] {
+  // The longest word selects the fewest index entries.
+  const wordsByLength = [...words].sort((first, second) => second.length - first.length);
   const narrowedMatches = words.length > 1 ? [buildNameMatch(words, ALL_TERMS)] : [];
   return [
     buildExactCountryMatch(words),
-    buildNameMatch(words, 'cities.terms'),
+    buildNameMatch(wordsByLength, 'cities.terms'),
     ...narrowedMatches,
     buildAreaMatch(words, 'countries'),
   ];
 }
 
-/** Returns the statements for a query without any other match, such as "newyork" or "hawaii". */
+/** Returns the statements for a query that `buildMatchStatements` finds nothing for. */
 export function buildFallbackStatements(words: string[]): SqlStatement[] {
-  return [buildCompactNameMatch(words), buildAreaMatch(words, 'regions')];
+  const compactQuery = words.join('');
+  // "xi an" has an extra space, and "france paris" names the city last.
+  const multiWordMatches =
+    words.length > 1
+      ? [buildNameMatch([compactQuery], ALL_TERMS), buildNameMatch([...words].reverse(), ALL_TERMS)]
+      : [];
+  return [
+    buildCompactNameMatch(compactQuery),
+    ...multiWordMatches,
+    buildAreaMatch(words, 'regions'),
+  ];
 }
 
 function buildExactCountryMatch(words: string[]): SqlStatement {
@@ -42,36 +58,36 @@ function buildNameMatch(
   [firstWord, ...otherWords]: string[],
   termsExpression: string,
 ): SqlStatement {
-  const termMatch = 'city_terms WHERE term BETWEEN ? AND ?';
-  const range = getPrefixRange(firstWord!);
+  const matchingTerms = 'city_terms WHERE term BETWEEN ? AND ?';
+  const parameters = [...getPrefixRange(firstWord!), ...otherWords];
   if (otherWords.length === 0) {
-    return { sql: `SELECT DISTINCT rank FROM ${termMatch} ${LARGEST_FIRST}`, parameters: range };
+    return { sql: `SELECT DISTINCT rank FROM ${matchingTerms} ${LARGEST_FIRST}`, parameters };
   }
   return {
     sql: `SELECT rank FROM cities ${REGION_AND_COUNTRY_JOIN}
-          WHERE rank IN (SELECT rank FROM ${termMatch})
+          WHERE rank IN (SELECT rank FROM ${matchingTerms})
             AND ${buildWordConditions(otherWords, termsExpression)} ${LARGEST_FIRST}`,
-    parameters: [...range, ...otherWords],
+    parameters,
   };
 }
 
-/** The first word matches the name of a row in `tableName`; the others match any term. */
-function buildAreaMatch(words: string[], tableName: 'countries' | 'regions'): SqlStatement {
+/** Every word matches the terms of one row in `tableName`. */
+function buildAreaMatch(words: string[], tableName: keyof typeof AREA_SOURCES): SqlStatement {
   return {
-    sql: `SELECT rank FROM cities ${REGION_AND_COUNTRY_JOIN}
-          WHERE region_id IN (
-            SELECT regions.id FROM countries CROSS JOIN regions ON country_code = code
-            WHERE instr(${tableName}.terms, ' ' || ?)
-          ) AND ${buildWordConditions(words, ALL_TERMS)} ${LARGEST_FIRST}`,
-    parameters: [words[0]!, ...words],
+    sql: `SELECT rank FROM cities WHERE region_id IN (
+            SELECT regions.id FROM ${AREA_SOURCES[tableName]}
+            WHERE ${buildWordConditions(words, `${tableName}.terms`)}
+          ) ${LARGEST_FIRST}`,
+    parameters: words,
   };
 }
 
-function buildCompactNameMatch(words: string[]): SqlStatement {
+/** Matches a name that was typed without its spaces, such as "newyork". */
+function buildCompactNameMatch(compactQuery: string): SqlStatement {
   return {
     sql: `SELECT DISTINCT rank FROM compact_city_names WHERE compact_name BETWEEN ? AND ?
           ${LARGEST_FIRST}`,
-    parameters: getPrefixRange(words.join('')),
+    parameters: getPrefixRange(compactQuery),
   };
 }
 
