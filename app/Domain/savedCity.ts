@@ -27,6 +27,7 @@ export function getAppendOrder(sortedCities: SavedCity[]): number {
 /**
  * Returns the cities whose `order` changes when `cityId` moves directly after `precedingCityId`
  * (to the top if null). That is one city, unless its neighbours leave no number between them.
+ * Returns none if either id is not in `sortedCities`.
  */
 export function moveSavedCity(
   sortedCities: SavedCity[],
@@ -38,6 +39,8 @@ export function moveSavedCity(
 
   const otherCities = sortedCities.filter((city) => city !== movedCity);
   const targetIndex = otherCities.findIndex((city) => city.cityId === precedingCityId) + 1;
+  if (targetIndex === 0 && precedingCityId !== null) return [];
+
   const lowerOrder = otherCities[targetIndex - 1]?.order ?? (otherCities[0]?.order ?? 0) - 2;
   const upperOrder = otherCities[targetIndex]?.order ?? lowerOrder + 2;
   const order = (lowerOrder + upperOrder) / 2;
