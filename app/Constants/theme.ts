@@ -72,3 +72,10 @@ export const FADE_DURATION_MS = 300;
 
 /** Above this font scale, rows, cards, segmented controls and button pairs stack vertically. */
 export const LARGE_TEXT_SCALE = 1.3;
+
+/** The height by which the tab bar's "+" button extends over the screen above it. */
+export const TAB_BAR_OVERHANG = 16;
+
+export function resolveColorScheme(setting: ThemeSetting, deviceScheme: ColorScheme): ColorScheme {
+  return setting === 'system' ? deviceScheme : setting;
+}

@@ -19,6 +19,7 @@ export const common = defineMessages({
     darkTheme: 'Dark theme',
     saveFailed: 'Couldn’t save that. Check your phone’s free space and try again.',
     openFailed: 'Couldn’t open that. Please try again.',
+    reminderMissing: 'That reminder has been deleted.',
     databaseError: {
       title: 'Can’t open your data',
       message:
@@ -47,6 +48,7 @@ export const common = defineMessages({
     darkTheme: 'Тёмная тема',
     saveFailed: 'Не удалось сохранить. Проверьте свободное место на телефоне и повторите.',
     openFailed: 'Не удалось открыть. Попробуйте ещё раз.',
+    reminderMissing: 'Это напоминание удалено.',
     databaseError: {
       title: 'Не удаётся открыть данные',
       message:
@@ -76,6 +78,7 @@ export const common = defineMessages({
     saveFailed:
       'No se pudo guardar. Comprueba el espacio libre del teléfono y vuelve a intentarlo.',
     openFailed: 'No se pudo abrir. Vuelve a intentarlo.',
+    reminderMissing: 'Ese aviso se ha eliminado.',
     databaseError: {
       title: 'No se pueden abrir tus datos',
       message:
@@ -104,6 +107,7 @@ export const common = defineMessages({
     darkTheme: 'Thème sombre',
     saveFailed: 'Impossible d’enregistrer. Vérifiez l’espace libre du téléphone et réessayez.',
     openFailed: 'Impossible d’ouvrir. Veuillez réessayer.',
+    reminderMissing: 'Ce rappel a été supprimé.',
     databaseError: {
       title: 'Impossible d’ouvrir vos données',
       message:

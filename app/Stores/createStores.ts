@@ -9,6 +9,7 @@ import { createDeliveryStore, type DeliveryStore } from './deliveryStore';
 import { createDeviceStore, type DeviceStore } from './deviceStore';
 import { createFormatterStore, type FormatterStore } from './formatterStore';
 import { createLocationStore, type LocationStore } from './locationStore';
+import { createOverlayStore, type OverlayStore } from './overlayStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createSyncStatusStore, type SyncStatusStore } from './syncStatusStore';
 import { createUserDataStore, type UserDataStore } from './userDataStore';
@@ -22,6 +23,7 @@ export interface Stores {
   location: LocationStore;
   delivery: DeliveryStore;
   syncStatus: SyncStatusStore;
+  overlay: OverlayStore;
 }
 
 export interface StoreDependencies {
@@ -45,5 +47,6 @@ export function createStores(dependencies: StoreDependencies): Stores {
     location: createLocationStore(device.getState().timeZone),
     delivery: createDeliveryStore(),
     syncStatus: createSyncStatusStore(),
+    overlay: createOverlayStore(),
   };
 }

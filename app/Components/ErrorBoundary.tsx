@@ -1,0 +1,22 @@
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
+
+import { FailureView } from './FailureView';
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
+  override state: ErrorBoundaryState = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <FailureView kind="unexpectedError" onRetry={() => this.setState({ hasError: false })} />
+    );
+  }
+}

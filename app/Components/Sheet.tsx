@@ -1,0 +1,41 @@
+import { useTheme } from '@Contexts/ThemeContext';
+import { Portal } from '@gorhom/portal';
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+
+/**
+ * A controlled bottom sheet, rendered above all screens. `children` are mounted only while it is
+ * open, and outside the screen's React tree: they see the app's contexts but not the screen's.
+ */
+export function Sheet(props: SheetPanelProps): ReactElement | null {
+  const { isVisible, title, children } = props;
+  const { transitionDurationMs } = useTheme();
+  const [presentation, setPresentation] = useState({ key: 0, isVisible: false, isMounted: false });
+  // The closing animation keeps the last visible content, so the caller can clear its data at once.
+  const [content, setContent] = useState({ title, children });
+
+  if (isVisible && (content.children !== children || content.title !== title)) {
+    setContent({ title, children });
+  }
+  if (isVisible !== presentation.isVisible) {
+    setPresentation({ key: presentation.key + Number(isVisible), isVisible, isMounted: true });
+  }
+
+  const isClosing = presentation.isMounted && !isVisible;
+  useEffect(() => {
+    if (!isClosing) return;
+    const timer = setTimeout(
+      () => setPresentation((current) => ({ ...current, isMounted: false })),
+      transitionDurationMs,
+    );
+    return () => clearTimeout(timer);
+  }, [isClosing, transitionDurationMs]);
+
+  if (!presentation.isMounted) return null;
+  return (
+    <Portal>
+      <SheetPanel key={presentation.key} {...props} {...content} />
+    </Portal>
+  );
+}
