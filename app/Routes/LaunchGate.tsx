@@ -1,0 +1,56 @@
+import { FailureView } from '@Components/FailureView';
+import { FONT_FAMILIES } from '@Constants/typography';
+import { useServices } from '@Contexts/RuntimeContext';
+import { useTheme } from '@Contexts/ThemeContext';
+import { Onest_400Regular } from '@expo-google-fonts/onest/400Regular';
+import { Onest_500Medium } from '@expo-google-fonts/onest/500Medium';
+import { Onest_600SemiBold } from '@expo-google-fonts/onest/600SemiBold';
+import { useCityStore, useUserDataStore } from '@Hooks/useStores';
+import { useFonts } from 'expo-font';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+/** After this delay the splash screen gives way to a spinner, so that a slow launch is visible. */
+const MAX_SPLASH_DURATION_MS = 1500;
+
+const FONT_SOURCES = {
+  [FONT_FAMILIES.regular]: Onest_400Regular,
+  [FONT_FAMILIES.medium]: Onest_500Medium,
+  [FONT_FAMILIES.semibold]: Onest_600SemiBold,
+};
+
+/** Renders `children` once the fonts and the user's data have loaded. It waits for nothing else. */
+export function LaunchGate({ children }: PropsWithChildren): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { deviceEnvironment } = useServices();
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const loadStatus = useUserDataStore((state) => state.loadStatus);
+  const loadRecords = useUserDataStore((state) => state.loadRecords);
+  const areCitiesLoading = useCityStore((state) => state.loadStatus === 'loading');
+
+  const isLoading =
+    (!areFontsLoaded && !fontError) ||
+    loadStatus === 'loading' ||
+    (loadStatus === 'ready' && areCitiesLoading);
+
+  useEffect(() => {
+    const delayMs = isLoading ? MAX_SPLASH_DURATION_MS : 0;
+    const timer = setTimeout(() => deviceEnvironment.hideSplashScreen(), delayMs);
+    return () => clearTimeout(timer);
+  }, [deviceEnvironment, isLoading]);
+
+  if (isLoading) {
+    return (
+      <ActivityIndicator
+        size="large"
+        aria-label={t('common.loading')}
+        color={colors.accentText}
+        style={StyleSheet.absoluteFill}
+      />
+    );
+  }
+  if (loadStatus === 'failed') return <FailureView kind="databaseError" onRetry={loadRecords} />;
+  return children;
+}
