@@ -1,6 +1,6 @@
 import { MINUTES_PER_HOUR } from '@Domain/duration';
 import notifee, { EventType } from '@notifee/react-native';
-import { isFulfilled } from '@Utils/isFulfilled';
+import { ignoreRejection } from '@Utils/ignoreRejection';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
@@ -18,7 +18,7 @@ export function registerBackgroundHandlers(
   rebuildSchedule: () => Promise<void>,
 ): void {
   notifee.onBackgroundEvent(async (event) => {
-    await scheduler.handleEvent(event);
+    scheduler.handleEvent(event);
     // Android emits APP_BLOCKED when the user turns the app's notifications off or on.
     if (isDeliveryEvent(event.type) || event.type === EventType.APP_BLOCKED) {
       await rebuildSchedule();
@@ -30,7 +30,7 @@ export function registerBackgroundHandlers(
     return BackgroundTaskResult.Success;
   });
   // The task is best effort, and the next launch repeats a failed registration.
-  void isFulfilled(
+  ignoreRejection(
     registerTaskAsync(REBUILD_TASK_NAME, { minimumInterval: REBUILD_INTERVAL_MINUTES }),
   );
 }

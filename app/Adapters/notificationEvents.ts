@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '@Services/KeyValueStorage';
 import type { Scheduler } from '@Services/Scheduler';
 import { readStoredValue, writeStoredValue } from '@Services/storedValue';
 import { createEmitter } from '@Utils/emitter';
-import { isFulfilled } from '@Utils/isFulfilled';
+import { ignoreRejection } from '@Utils/ignoreRejection';
 import * as z from 'zod/mini';
 
 import { parsePayload } from './notificationPayload';
@@ -12,8 +12,8 @@ const PRESSED_IDS_KEY = 'pressedNotificationIds';
 const MAX_PRESSED_ID_COUNT = 50;
 
 export interface NotificationEvents extends Pick<Scheduler, 'onDelivery' | 'onPress'> {
-  /** Forwards a foreground or background event of notifee to the listeners. Never rejects. */
-  handleEvent(event: Event): Promise<void>;
+  /** Forwards a foreground or background event of notifee to the listeners. */
+  handleEvent(event: Event): void;
 }
 
 /**
@@ -35,6 +35,7 @@ export function createNotificationEvents(storage: KeyValueStorage): Notification
     pressEmitter.emitEvent(reminderId);
   }
 
+  /** Rejects, after notifying the listeners, if the id cannot be stored. */
   async function handlePress(payload: Notification | undefined): Promise<void> {
     const notification = parsePayload(payload);
     if (!notification || pressedIds.includes(notification.id)) return;
@@ -48,12 +49,12 @@ export function createNotificationEvents(storage: KeyValueStorage): Notification
     await handlePress((await notifee.getInitialNotification())?.notification);
   }
 
-  async function handleEvent({ type, detail }: Event): Promise<void> {
+  function handleEvent({ type, detail }: Event): void {
     if (isDeliveryEvent(type)) deliveryEmitter.emitEvent();
-    if (type === EventType.PRESS) await isFulfilled(handlePress(detail.notification));
+    if (type === EventType.PRESS) ignoreRejection(handlePress(detail.notification));
   }
 
-  notifee.onForegroundEvent((event) => void handleEvent(event));
+  notifee.onForegroundEvent(handleEvent);
 
   return {
     handleEvent,
@@ -63,7 +64,7 @@ export function createNotificationEvents(storage: KeyValueStorage): Notification
       pressListenerCount += 1;
       flushBufferedPress();
       // Read here, not at creation: a headless start has no Android activity to read it from.
-      void isFulfilled(handleInitialNotification());
+      ignoreRejection(handleInitialNotification());
       return () => {
         removeListener();
         pressListenerCount -= 1;
