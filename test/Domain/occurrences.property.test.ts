@@ -56,24 +56,43 @@ function searchOccurrences(reminder: Reminder, start: number, end: number) {
   return occurrences.filter((instant) => instant > start);
 }
 
-/** Generates any instant or, three times as often, one around a transition of `timeZone`. */
-function buildNowArbitrary(timeZone: string) {
-  const anyInstant = fc.integer({ min: RANGE_START, max: RANGE_END });
-  const transitions = moment.tz
-    .zone(timeZone)!
-    .untils.filter((instant) => instant > RANGE_START && instant < RANGE_END);
-  if (transitions.length === 0) return anyInstant;
-  const nearTransition = fc
-    .tuple(fc.constantFrom(...transitions), fc.integer({ min: -2880, max: 180 }))
-    .map(([transition, minuteCount]) => transition + minuteCount * MS_PER_MINUTE);
-  return fc.oneof(anyInstant, { arbitrary: nearTransition, weight: 3 });
+function buildCaseArbitrary(timeZone: string, now: number, overrides: Partial<Reminder> = {}) {
+  return buildReminderArbitrary(now, fc.constant(timeZone)).map((reminder) => ({
+    reminder: { ...reminder, ...overrides },
+    now,
+  }));
 }
 
-const caseArbitrary = timeZoneArbitrary.chain((timeZone) =>
-  buildNowArbitrary(timeZone).chain((now) =>
-    buildReminderArbitrary(now, fc.constant(timeZone)).map((reminder) => ({ reminder, now })),
-  ),
-);
+function listTransitions(timeZone: string) {
+  const { untils } = moment.tz.zone(timeZone)!;
+  return untils.filter((instant) => instant > RANGE_START && instant < RANGE_END);
+}
+
+const anyCaseArbitrary = fc
+  .tuple(timeZoneArbitrary, fc.integer({ min: RANGE_START, max: RANGE_END }))
+  .chain(([timeZone, now]) => buildCaseArbitrary(timeZone, now));
+
+/** Generates an event time in or beside a gap or an overlap, and `now` close to that transition. */
+const transitionCaseArbitrary = timeZoneArbitrary
+  .filter((timeZone) => listTransitions(timeZone).length > 0)
+  .chain((timeZone) =>
+    fc.record({
+      timeZone: fc.constant(timeZone),
+      transition: fc.constantFrom(...listTransitions(timeZone)),
+      eventOffsetMinutes: fc.integer({ min: -70, max: 70 }),
+      nowOffsetMinutes: fc.integer({ min: -2880, max: 180 }),
+    }),
+  )
+  .chain(({ timeZone, transition, eventOffsetMinutes, nowOffsetMinutes }) => {
+    const time = moment
+      .utc(transition)
+      .add(moment.tz(transition - 1, timeZone).utcOffset() + eventOffsetMinutes, 'minutes')
+      .format('HH:mm');
+    const now = transition + nowOffsetMinutes * MS_PER_MINUTE;
+    return buildCaseArbitrary(timeZone, now, { time, eventTime: time });
+  });
+
+const caseArbitrary = fc.oneof(anyCaseArbitrary, { arbitrary: transitionCaseArbitrary, weight: 2 });
 
 describe('getNextOccurrences for random zones, rules and instants', () => {
   it('agrees with a minute-by-minute search', () => {
@@ -87,7 +106,7 @@ describe('getNextOccurrences for random zones, rules and instants', () => {
       );
     });
 
-    fc.assert(property, { seed: PROPERTY_SEED, numRuns: 300 });
+    fc.assert(property, { seed: PROPERTY_SEED, numRuns: 500 });
   });
 
   it('continues the same sequence from each of its occurrences', () => {
