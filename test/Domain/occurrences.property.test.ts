@@ -92,7 +92,9 @@ const transitionCaseArbitrary = timeZoneArbitrary
     return buildCaseArbitrary(timeZone, now, { time, eventTime: time });
   });
 
-const caseArbitrary = fc.oneof(anyCaseArbitrary, { arbitrary: transitionCaseArbitrary, weight: 2 });
+const caseArbitrary = fc.noBias(
+  fc.oneof(anyCaseArbitrary, { arbitrary: transitionCaseArbitrary, weight: 2 }),
+);
 
 describe('getNextOccurrences for random zones, rules and instants', () => {
   it('agrees with a minute-by-minute search', () => {
