@@ -1,0 +1,31 @@
+import { useToast } from '@Hooks/useToast';
+import { useRef, useState } from 'react';
+
+interface ExclusiveAction {
+  isRunning: boolean;
+  /** Does nothing while an earlier `action` is running. */
+  runAction(action: () => Promise<void>): Promise<void>;
+}
+
+/** Guards an action against a double tap and shows `failureMessage` if it rejects. */
+export function useExclusiveAction(failureMessage: string): ExclusiveAction {
+  const { showToast } = useToast();
+  const [isRunning, setIsRunning] = useState(false);
+  // A second tap can arrive before the state update has rendered.
+  const isRunningRef = useRef(false);
+
+  async function runAction(action: () => Promise<void>): Promise<void> {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsRunning(true);
+    try {
+      await action();
+    } catch {
+      showToast({ kind: 'error', message: failureMessage });
+    }
+    isRunningRef.current = false;
+    setIsRunning(false);
+  }
+
+  return { isRunning, runAction };
+}
