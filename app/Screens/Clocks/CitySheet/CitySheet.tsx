@@ -1,0 +1,120 @@
+import { Button } from '@Components/Button';
+import { Sheet } from '@Components/Sheet';
+import { SPACING } from '@Constants/theme';
+import { useServices } from '@Contexts/RuntimeContext';
+import { useTheme } from '@Contexts/ThemeContext';
+import type { ClockLocation } from '@Domain/city';
+import { getCityClock } from '@Domain/clock';
+import { getSharedTimes } from '@Domain/sharedTimes';
+import { useCityStore, useDeviceStore, useFormatter, useLocationStore } from '@Hooks/useStores';
+import { useToast } from '@Hooks/useToast';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatSharedTimes } from './citySheetText';
+import { CitySky } from './CitySky';
+import { GoToTimeButton } from './GoToTimeButton';
+import { ZoneFacts } from './ZoneFacts';
+
+interface CitySheetProps {
+  /** Null closes the sheet. */
+  location: ClockLocation | null;
+  /** The instant that the rows display. */
+  instant: number;
+  /** Also called before every action that leaves the sheet. */
+  onClose(): void;
+  onGoToInstant(instant: number): void;
+  /** Absent for the pinned row. */
+  onRemove?: () => void;
+}
+
+export function CitySheet({ location, ...props }: CitySheetProps): ReactElement {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+
+  function openEditor({ id, timeZone }: ClockLocation): void {
+    props.onClose();
+    navigation.navigate('ReminderEditor', {
+      draft: { cityId: id, timeZone, instant: props.instant },
+    });
+  }
+
+  return (
+    <Sheet isVisible={location !== null && isFocused} onClose={props.onClose}>
+      {location && (
+        <CitySheetContent {...props} location={location} onRemind={() => openEditor(location)} />
+      )}
+    </Sheet>
+  );
+}
+
+interface CitySheetContentProps extends CitySheetProps {
+  location: ClockLocation;
+  onRemind(): void;
+}
+
+function CitySheetContent(props: CitySheetContentProps): ReactElement {
+  const { location, instant, onClose, onGoToInstant, onRemind, onRemove } = props;
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const { isLargeText } = useTheme();
+  const { fileSharer } = useServices();
+  const { attemptOpen } = useToast();
+  const userTimeZone = useDeviceStore((state) => state.timeZone);
+  const userLocation = useLocationStore((state) => state.location);
+  const savedCities = useCityStore((state) => state.visibleCities);
+  const clock = getCityClock({ instant, timeZone: location.timeZone, userTimeZone });
+  const pairedButtonStyle = !isLargeText && styles.pairedButton;
+
+  function shareTimes(): void {
+    const text = formatSharedTimes(formatter, getSharedTimes(instant, userLocation, savedCities));
+    void attemptOpen(() => fileSharer.shareText(text));
+  }
+
+  function goToInstant(pickedInstant: number): void {
+    onClose();
+    onGoToInstant(pickedInstant);
+  }
+
+  function removeCity(): void {
+    onClose();
+    onRemove?.();
+  }
+
+  return (
+    <>
+      <CitySky location={location} clock={clock} />
+      <ZoneFacts
+        timeZone={location.timeZone}
+        instant={instant}
+        offsetDifferenceMinutes={clock.offsetDifferenceMinutes}
+      />
+      <Button label={t('citySheet.remind')} onPress={onRemind} style={styles.firstAction} />
+      <View style={[styles.buttonPair, !isLargeText && styles.row]}>
+        <GoToTimeButton
+          location={location}
+          instant={instant}
+          onGoToInstant={goToInstant}
+          style={pairedButtonStyle}
+        />
+        <Button
+          variant="secondary"
+          icon={Share}
+          label={t('citySheet.share')}
+          onPress={shareTimes}
+          style={pairedButtonStyle}
+        />
+      </View>
+      {onRemove && <Button variant="danger" label={t('citySheet.remove')} onPress={removeCity} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  firstAction: { marginTop: SPACING.gap },
+  buttonPair: { gap: SPACING.gap },
+  row: { flexDirection: 'row' },
+  pairedButton: { flex: 1 },
+});

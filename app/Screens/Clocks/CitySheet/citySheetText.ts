@@ -1,0 +1,50 @@
+import type { SharedTime } from '@Domain/sharedTimes';
+import { getUtcOffsetMinutes } from '@Domain/timeZone';
+import { formatIsoDate, getUtcWallTime } from '@Domain/wallTime';
+import { getZoneAbbreviation, type ZoneTransition } from '@Domain/zoneDetails';
+import { capitalizeText, formatSignedHours, type Formatter } from '@Locales/formatter';
+
+/** "Monday, 11 January", with the year if it is not the year of `now`. */
+export function formatFullDate(formatter: Formatter, epochDay: number, now: number): string {
+  const isCurrentYear = getYear(epochDay) === getYear(getUtcWallTime(now).epochDay);
+  return capitalizeText(formatter.formatDate(epochDay, isCurrentYear ? 'full' : 'fullWithYear'));
+}
+
+/** "IST · UTC+5:30", or "UTC+4" for a zone without an abbreviation. */
+export function formatZoneLabel({ t }: Formatter, timeZone: string, instant: number): string {
+  const offset = formatSignedHours(getUtcOffsetMinutes(timeZone, instant));
+  const labels = [getZoneAbbreviation(timeZone, instant), t('citySheet.utcOffset', { offset })];
+  return labels.filter(Boolean).join(' · ');
+}
+
+export function formatOffsetDifference(formatter: Formatter, differenceMinutes: number): string {
+  if (differenceMinutes === 0) return formatter.t('citySheet.sameTime');
+  return formatter.t(differenceMinutes > 0 ? 'citySheet.ahead' : 'citySheet.behind', {
+    duration: formatter.formatDuration(Math.abs(differenceMinutes)),
+  });
+}
+
+export function formatTransition(formatter: Formatter, transition: ZoneTransition | null): string {
+  if (!transition) return formatter.t('citySheet.noClockChange');
+  const { epochDay, shiftMinutes, isDistant } = transition;
+  return formatter.t(shiftMinutes > 0 ? 'citySheet.clocksForward' : 'citySheet.clocksBack', {
+    duration: formatter.formatDuration(Math.abs(shiftMinutes)),
+    date: formatter.formatDate(epochDay, isDistant ? 'shortWithYear' : 'dayMonth'),
+  });
+}
+
+/** Returns one line per entry of `sharedTimes`. */
+export function formatSharedTimes(formatter: Formatter, sharedTimes: SharedTime[]): string {
+  const lines = sharedTimes.map(({ location, epochDay, minuteOfDay }) =>
+    formatter.t('citySheet.sharedLine', {
+      city: location.names[formatter.language],
+      time: formatter.formatTime(minuteOfDay),
+      date: formatter.formatDate(epochDay, 'short'),
+    }),
+  );
+  return lines.join('\n');
+}
+
+function getYear(epochDay: number): string {
+  return formatIsoDate(epochDay).slice(0, 4);
+}
