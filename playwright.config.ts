@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { CHROMIUM_LAUNCH_OPTIONS, PHONE_CONTEXT_OPTIONS } from './e2e/support/browserOptions';
 
 /** Set PREVIEW_URL to test a running preview; otherwise an optimized copy is built and served. */
-const { PREVIEW_URL } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
 const PORT = 8090;
 
 export default defineConfig({

@@ -12,6 +12,7 @@ import { FakeGeolocator } from './FakeGeolocator';
 import { FakePushGateway } from './FakePushGateway';
 import { FakeQuickActionMenu } from './FakeQuickActionMenu';
 import { FakeSyncStore } from './FakeSyncStore';
+import { FakeWidgetPublisher } from './FakeWidgetPublisher';
 import { PreviewDateTimePicker } from './Picker/PreviewDateTimePicker';
 import { getInitialDeviceSettings, type PreviewOptions } from './previewOptions';
 
@@ -23,6 +24,7 @@ export interface PreviewServices extends Services {
   pushGateway: FakePushGateway;
   calendarWriter: FakeCalendarWriter;
   quickActionMenu: FakeQuickActionMenu;
+  widgetPublisher: FakeWidgetPublisher;
 }
 
 export function createPreviewServices(options: PreviewOptions): PreviewServices {
@@ -51,7 +53,7 @@ export function createPreviewServices(options: PreviewOptions): PreviewServices 
     hapticFeedback: createHapticFeedback(),
     idGenerator: createIdGenerator(),
     quickActionMenu: new FakeQuickActionMenu(),
-    widgetPublisher: { publishPayload() {} },
+    widgetPublisher: new FakeWidgetPublisher(),
     DateTimePicker: PreviewDateTimePicker,
   };
 }

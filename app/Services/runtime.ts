@@ -12,6 +12,7 @@ import { createRecordRepository } from './recordRepository';
 import { createScheduleCoordinator, type ScheduleCoordinator } from './scheduleCoordinator';
 import type { Services } from './Services';
 import { createSyncCoordinator, type SyncCoordinator } from './syncCoordinator';
+import { createWidgetCoordinator } from './widgetCoordinator';
 
 /** The stores, repositories and coordinators built on one Services object. It needs no React. */
 export interface Runtime {
@@ -46,6 +47,7 @@ function createRuntime(services: Services): Runtime {
   const locationCoordinator = createLocationCoordinator(dependencies);
   const scheduleCoordinator = createScheduleCoordinator(dependencies);
   const syncCoordinator = createSyncCoordinator(dependencies);
+  const widgetCoordinator = createWidgetCoordinator(dependencies);
 
   function start(): Unsubscribe {
     void stores.userData.getState().loadRecords();
@@ -54,6 +56,7 @@ function createRuntime(services: Services): Runtime {
       locationCoordinator.start(),
       scheduleCoordinator.start(),
       syncCoordinator.start(),
+      widgetCoordinator.start(),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }
