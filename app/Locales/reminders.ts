@@ -1,3 +1,232 @@
 import { defineMessages } from './defineMessages';
 
-export const reminders = defineMessages({ en: {}, ru: {}, es: {}, fr: {} });
+export const reminders = defineMessages({
+  en: {
+    next: 'Next {{countdown}}',
+    groups: { active: 'Active', paused: 'Paused', expired: 'Past' },
+    status: { paused: 'Paused', expired: 'Past' },
+    repeat: { once: 'Once', daily: 'Daily', weekdays: 'Weekdays', weekends: 'Weekends' },
+    leadTime: '{{duration}} before',
+    timeSensitive: 'Time-Sensitive',
+    userTimeChange: 'From {{date}} this is {{time}} your time',
+    deleted: '“{{title}}” deleted',
+    empty: {
+      title: 'No reminders yet',
+      message: 'Pick a time in any city. It rings at the right moment, wherever you are.',
+    },
+    banners: {
+      denied: {
+        title: 'Notifications are off',
+        message: 'Reminders are saved but won’t ring.',
+        action: 'Settings',
+      },
+      notRequested: {
+        title: 'Allow notifications',
+        message: 'Reminders can’t ring on this phone yet.',
+        action: 'Allow',
+      },
+      inexactAlarms: {
+        title: 'Reminders may be late',
+        message: 'Allow alarms so that they ring on the minute.',
+        action: 'Allow',
+      },
+      scheduleFailed: {
+        title: 'Some reminders may not ring',
+        message: 'They are saved, but the phone didn’t accept them.',
+        action: 'Retry',
+      },
+      invalidRecords: {
+        title: 'Some items can’t be read',
+        message: 'They are kept on this phone. Updating Noonward may bring them back.',
+      },
+    },
+    confirmation: {
+      title: '{{title}} is set',
+      days_one: 'day',
+      days_other: 'days',
+      hours_one: 'hour',
+      hours_other: 'hours',
+      minutes_one: 'minute',
+      minutes_other: 'minutes',
+      seconds_one: 'second',
+      seconds_other: 'seconds',
+    },
+  },
+  ru: {
+    next: 'Следующее {{countdown}}',
+    groups: { active: 'Активные', paused: 'На паузе', expired: 'Прошедшие' },
+    status: { paused: 'На паузе', expired: 'Прошло' },
+    repeat: {
+      once: 'Один раз',
+      daily: 'Каждый день',
+      weekdays: 'По будням',
+      weekends: 'По выходным',
+    },
+    leadTime: 'за {{duration}}',
+    timeSensitive: 'Срочное',
+    userTimeChange: 'С {{date}} это {{time}} по вашему времени',
+    deleted: 'Напоминание «{{title}}» удалено',
+    empty: {
+      title: 'Пока нет напоминаний',
+      message: 'Выберите время в любом городе. Напоминание придёт вовремя, где бы вы ни были.',
+    },
+    banners: {
+      denied: {
+        title: 'Уведомления выключены',
+        message: 'Напоминания сохранены, но не сработают.',
+        action: 'Настройки',
+      },
+      notRequested: {
+        title: 'Разрешите уведомления',
+        message: 'Пока напоминания не сработают на этом телефоне.',
+        action: 'Разрешить',
+      },
+      inexactAlarms: {
+        title: 'Возможны задержки',
+        message: 'Разрешите будильники, чтобы напоминания приходили минута в минуту.',
+        action: 'Разрешить',
+      },
+      scheduleFailed: {
+        title: 'Не все напоминания сработают',
+        message: 'Они сохранены, но телефон их не принял.',
+        action: 'Повторить',
+      },
+      invalidRecords: {
+        title: 'Часть записей не читается',
+        message: 'Они остаются на телефоне. Возможно, поможет обновление Noonward.',
+      },
+    },
+    confirmation: {
+      title: 'Напомним: {{title}}',
+      days_one: 'день',
+      days_few: 'дня',
+      days_many: 'дней',
+      days_other: 'дня',
+      hours_one: 'час',
+      hours_few: 'часа',
+      hours_many: 'часов',
+      hours_other: 'часа',
+      minutes_one: 'минута',
+      minutes_few: 'минуты',
+      minutes_many: 'минут',
+      minutes_other: 'минуты',
+      seconds_one: 'секунда',
+      seconds_few: 'секунды',
+      seconds_many: 'секунд',
+      seconds_other: 'секунды',
+    },
+  },
+  es: {
+    next: 'El próximo, {{countdown}}',
+    groups: { active: 'Activos', paused: 'En pausa', expired: 'Pasados' },
+    status: { paused: 'En pausa', expired: 'Pasado' },
+    repeat: {
+      once: 'Una vez',
+      daily: 'Cada día',
+      weekdays: 'Entre semana',
+      weekends: 'Fines de semana',
+    },
+    leadTime: '{{duration}} antes',
+    timeSensitive: 'Urgente',
+    userTimeChange: 'Desde el {{date}}, tu hora será {{time}}',
+    deleted: 'Aviso «{{title}}» eliminado',
+    empty: {
+      title: 'Aún no hay avisos',
+      message: 'Elige una hora en cualquier ciudad. Sonará en el momento justo, estés donde estés.',
+    },
+    banners: {
+      denied: {
+        title: 'Notificaciones desactivadas',
+        message: 'Los avisos se guardan, pero no sonarán.',
+        action: 'Ajustes',
+      },
+      notRequested: {
+        title: 'Permite las notificaciones',
+        message: 'Los avisos aún no pueden sonar en este teléfono.',
+        action: 'Permitir',
+      },
+      inexactAlarms: {
+        title: 'Los avisos pueden retrasarse',
+        message: 'Permite las alarmas para que suenen puntuales.',
+        action: 'Permitir',
+      },
+      scheduleFailed: {
+        title: 'Algunos avisos podrían no sonar',
+        message: 'Están guardados, pero el teléfono no los aceptó.',
+        action: 'Reintentar',
+      },
+      invalidRecords: {
+        title: 'Hay elementos ilegibles',
+        message: 'Siguen en este teléfono. Actualizar Noonward podría recuperarlos.',
+      },
+    },
+    confirmation: {
+      title: 'Aviso creado: {{title}}',
+      days_one: 'día',
+      days_other: 'días',
+      hours_one: 'hora',
+      hours_other: 'horas',
+      minutes_one: 'minuto',
+      minutes_other: 'minutos',
+      seconds_one: 'segundo',
+      seconds_other: 'segundos',
+    },
+  },
+  fr: {
+    next: 'Le prochain {{countdown}}',
+    groups: { active: 'Actifs', paused: 'En pause', expired: 'Passés' },
+    status: { paused: 'En pause', expired: 'Passé' },
+    repeat: {
+      once: 'Une fois',
+      daily: 'Tous les jours',
+      weekdays: 'En semaine',
+      weekends: 'Le week-end',
+    },
+    leadTime: '{{duration}} avant',
+    timeSensitive: 'Urgent',
+    userTimeChange: 'À partir du {{date}}, ce sera à {{time}} chez vous',
+    deleted: 'Rappel «\u00A0{{title}}\u00A0» supprimé',
+    empty: {
+      title: 'Aucun rappel',
+      message:
+        'Choisissez une heure dans n’importe quelle ville. Il sonnera au bon moment, où que vous soyez.',
+    },
+    banners: {
+      denied: {
+        title: 'Notifications désactivées',
+        message: 'Les rappels sont enregistrés, mais ne sonneront pas.',
+        action: 'Réglages',
+      },
+      notRequested: {
+        title: 'Autorisez les notifications',
+        message: 'Les rappels ne peuvent pas encore sonner sur ce téléphone.',
+        action: 'Autoriser',
+      },
+      inexactAlarms: {
+        title: 'Retards possibles',
+        message: 'Autorisez les alarmes pour que les rappels sonnent à la minute près.',
+        action: 'Autoriser',
+      },
+      scheduleFailed: {
+        title: 'Des rappels risquent de ne pas sonner',
+        message: 'Ils sont enregistrés, mais le téléphone les a refusés.',
+        action: 'Réessayer',
+      },
+      invalidRecords: {
+        title: 'Des éléments sont illisibles',
+        message: 'Ils restent sur ce téléphone. Une mise à jour de Noonward peut les rétablir.',
+      },
+    },
+    confirmation: {
+      title: 'Rappel créé\u00A0: {{title}}',
+      days_one: 'jour',
+      days_other: 'jours',
+      hours_one: 'heure',
+      hours_other: 'heures',
+      minutes_one: 'minute',
+      minutes_other: 'minutes',
+      seconds_one: 'seconde',
+      seconds_other: 'secondes',
+    },
+  },
+});
