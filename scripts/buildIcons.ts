@@ -1,10 +1,9 @@
-import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { THEME_COLORS } from '@Constants/theme';
 import { chromium } from '@playwright/test';
-import which from 'which';
 
+import { CHROMIUM_LAUNCH_OPTIONS } from '../e2e/support/browserOptions';
 import {
   CANVAS_SIZE,
   DARK_ICON_COLORS,
@@ -69,8 +68,7 @@ function drawShortcutIcon(pathData: string): string {
 }
 
 async function buildIcons(): Promise<void> {
-  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  const browser = await chromium.launch({ executablePath: which.sync('chromium') });
+  const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);
   try {
     const page = await browser.newPage();
     for (const [name, { size, elements }] of Object.entries(IMAGES)) {
