@@ -57,16 +57,13 @@ export function parsePayload(payload: Notification | undefined): PendingNotifica
   return result.success ? { id: result.data.id, ...result.data.data } : null;
 }
 
-export function buildTrigger(
-  fireInstant: number,
-  canScheduleExactAlarms: boolean,
-): TimestampTrigger {
+export function buildTrigger(fireInstant: number, hasExactAlarmAccess: boolean): TimestampTrigger {
   return {
     type: TriggerType.TIMESTAMP,
     timestamp: Math.max(fireInstant, Date.now() + MIN_TRIGGER_DELAY_MS),
     // Without exact-alarm access, Android silently schedules nothing for an exact alarm type.
     alarmManager: {
-      type: canScheduleExactAlarms
+      type: hasExactAlarmAccess
         ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
         : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
     },

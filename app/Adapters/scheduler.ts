@@ -41,7 +41,7 @@ export function createScheduler(storage: KeyValueStorage): NotifeeScheduler {
   }: NotificationSettings): NotificationAccess {
     return {
       permission: resolvePermission(authorizationStatus),
-      canScheduleExactAlarms: android.alarm !== AndroidNotificationSetting.DISABLED,
+      hasExactAlarmAccess: android.alarm !== AndroidNotificationSetting.DISABLED,
     };
   }
 
@@ -62,7 +62,7 @@ export function createScheduler(storage: KeyValueStorage): NotifeeScheduler {
     openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
 
     async scheduleOccurrences(notifications) {
-      const [{ canScheduleExactAlarms }] = await Promise.all([
+      const [{ hasExactAlarmAccess }] = await Promise.all([
         getAccess(),
         createChannels(notifications),
       ]);
@@ -71,7 +71,7 @@ export function createScheduler(storage: KeyValueStorage): NotifeeScheduler {
         notifications.map(async (notification) =>
           notifee.createTriggerNotification(
             buildPayload(notification),
-            buildTrigger(notification.fireInstant, canScheduleExactAlarms),
+            buildTrigger(notification.fireInstant, hasExactAlarmAccess),
           ),
         ),
       );

@@ -8,7 +8,7 @@ import {
 import { useTheme } from '@Contexts/ThemeContext';
 import { memoize } from '@Utils/memoize';
 import { getTextScale } from '@Utils/textScale';
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 export interface AppTextProps extends TextProps {
@@ -66,6 +66,8 @@ const getVariantStyle = memoize((variant: TextVariant): TextStyle => {
 
 function getPlainText(children: ReactNode): string {
   return Children.toArray(children)
-    .filter((child) => typeof child === 'string')
+    .map((child) =>
+      isValidElement<TextProps>(child) ? getPlainText(child.props.children) : String(child),
+    )
     .join('');
 }

@@ -22,6 +22,8 @@ export interface SheetPanelProps extends PropsWithChildren {
   /** Called when the user dismisses the sheet; it must set `isVisible` to false. */
   onClose(): void;
   title?: string;
+  /** The accessible name of a sheet without a `title`. */
+  label?: string;
   /** True for content with vertical gestures of its own; only the handle then drags the sheet. */
   hasContentGestures?: boolean;
 }
@@ -31,6 +33,7 @@ export function SheetPanel({
   isVisible,
   onClose,
   title,
+  label = title,
   hasContentGestures = false,
   children,
 }: SheetPanelProps): ReactElement {
@@ -54,7 +57,7 @@ export function SheetPanel({
   return (
     <View
       role="dialog"
-      aria-label={title}
+      aria-label={label}
       aria-hidden={!isTopmost}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isVisible && styles.closing]}

@@ -6,7 +6,7 @@ import Animated from 'react-native-reanimated';
 
 import { PressableSurface } from './PressableSurface';
 
-const TRACK_WIDTH = 50;
+export const TOGGLE_WIDTH = 50;
 const TRACK_HEIGHT = 30;
 const THUMB_INSET = 2;
 
@@ -45,7 +45,7 @@ export function Toggle({ label, value, onChange, disabled }: ToggleProps): React
           style={[
             styles.thumb,
             {
-              transform: [{ translateX: value ? TRACK_WIDTH - TRACK_HEIGHT : 0 }],
+              transform: [{ translateX: value ? TOGGLE_WIDTH - TRACK_HEIGHT : 0 }],
               transitionProperty: 'transform',
               transitionDuration,
             },
@@ -57,7 +57,7 @@ export function Toggle({ label, value, onChange, disabled }: ToggleProps): React
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { width: TRACK_WIDTH, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: { width: TOGGLE_WIDTH, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   track: { height: TRACK_HEIGHT, padding: THUMB_INSET, borderRadius: RADIUS.pill },
   thumb: {
     width: TRACK_HEIGHT - 2 * THUMB_INSET,

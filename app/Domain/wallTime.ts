@@ -40,6 +40,15 @@ export function getIsoWeekday(epochDay: number): number {
   return ((((epochDay + 3) % 7) + 7) % 7) + 1;
 }
 
+/** Returns the seven ISO weekdays, starting with `firstWeekday`. */
+export function listWeekdays(firstWeekday: number): number[] {
+  return Array.from({ length: 7 }, (_, index) => ((firstWeekday - 1 + index) % 7) + 1);
+}
+
+export function getYear(epochDay: number): number {
+  return new Date(epochDay * MS_PER_DAY).getUTCFullYear();
+}
+
 /** Converts "YYYY-MM-DD" to an epoch day. */
 export function parseIsoDate(isoDate: string): number {
   return Date.parse(`${isoDate}T00:00:00Z`) / MS_PER_DAY;

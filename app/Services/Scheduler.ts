@@ -5,7 +5,7 @@ import type { PermissionStatus } from './PermissionStatus';
 export interface NotificationAccess {
   permission: PermissionStatus;
   /** False on Android without exact-alarm access; notifications can then be late. */
-  canScheduleExactAlarms: boolean;
+  hasExactAlarmAccess: boolean;
 }
 
 export interface ReminderNotification {

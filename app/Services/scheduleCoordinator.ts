@@ -29,17 +29,14 @@ export function createScheduleCoordinator(dependencies: ScheduleDependencies): S
   let queuedRebuild: Promise<void> | null = null;
   let permissionRequest: Promise<PermissionStatus> | null = null;
 
-  function storeAccess({ permission, canScheduleExactAlarms }: NotificationAccess): void {
+  function storeAccess({ permission, hasExactAlarmAccess }: NotificationAccess): void {
     const state = stores.delivery.getState();
-    if (
-      permission === state.permission &&
-      canScheduleExactAlarms === state.canScheduleExactAlarms
-    ) {
+    if (permission === state.permission && hasExactAlarmAccess === state.hasExactAlarmAccess) {
       return;
     }
     // The alarm type of a pending notification is fixed, and a revocation can drop its alarm.
     reconciler.invalidateNotifications();
-    stores.delivery.setState({ permission, canScheduleExactAlarms });
+    stores.delivery.setState({ permission, hasExactAlarmAccess });
   }
 
   async function refreshAccess(): Promise<void> {

@@ -38,6 +38,7 @@ export function createCityStore(
   }
 
   async function loadMissingCities(): Promise<void> {
+    if (userDataStore.getState().loadStatus !== 'ready') return;
     const cityIds = getMissingCityIds();
     if (cityIds.length === 0) return store.setState({ loadStatus: 'ready' });
 

@@ -12,7 +12,7 @@ export type DeliveryStore = StoreApi<DeliveryState>;
 export function createDeliveryStore(): DeliveryStore {
   return createStore<DeliveryState>(() => ({
     permission: 'unknown',
-    canScheduleExactAlarms: true,
+    hasExactAlarmAccess: true,
     hasScheduleFailed: false,
   }));
 }

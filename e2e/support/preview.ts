@@ -1,3 +1,4 @@
+import type { Reminder } from '@Domain/reminder';
 import { expect, type Page, test as baseTest } from '@playwright/test';
 
 export { expect };
@@ -81,4 +82,13 @@ export async function pickTime(page: Page, time: string) {
 export async function pickDate(page: Page, date: string) {
   await page.getByRole('radio', { name: `, ${date}` }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Done' }).click();
+}
+
+/** Saves reminders without the editor, for tests whose subject is something else. */
+export function saveReminders(page: Page, reminders: Reminder[]) {
+  return page.evaluate(async (records) => {
+    for (const reminder of records) {
+      await window.preview.runtime.actions.saveReminder(reminder.id, reminder, reminder.state);
+    }
+  }, reminders);
 }
