@@ -25,7 +25,7 @@ export class FakeScheduler implements Scheduler {
   readonly onPress = this.pressEmitter.addListener;
 
   constructor(permission: PermissionStatus = 'granted') {
-    this.access = { permission, canScheduleExactAlarms: true };
+    this.access = { permission, hasExactAlarmAccess: true };
   }
 
   async getAccess(): Promise<NotificationAccess> {
@@ -41,7 +41,7 @@ export class FakeScheduler implements Scheduler {
 
   /** Simulates a user who grants exact-alarm access in the system settings. */
   async openExactAlarmSettings(): Promise<void> {
-    this.access = { ...this.access, canScheduleExactAlarms: true };
+    this.access = { ...this.access, hasExactAlarmAccess: true };
   }
 
   async scheduleOccurrences(notifications: ReminderNotification[]): Promise<void> {

@@ -99,7 +99,7 @@ describe('a change of access in the system settings', () => {
   it('recreates every notification when exact-alarm access changes', async () => {
     const app = await launchWithReminder();
     const notifications = app.scheduler.listNotifications();
-    app.scheduler.access.canScheduleExactAlarms = false;
+    app.scheduler.access.hasExactAlarmAccess = false;
 
     await returnToForeground(app);
 

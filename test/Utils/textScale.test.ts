@@ -1,0 +1,21 @@
+import { getTextScale } from '@Utils/textScale';
+
+const BODY_TEXT = { fontSize: 16, fontScale: 3.1, text: 'Add city', availableWidth: 256 };
+
+describe('getTextScale', () => {
+  it('scales body text fully', () => {
+    expect(getTextScale(BODY_TEXT)).toBe(3.1);
+  });
+
+  it('scales display text less than body text', () => {
+    expect(getTextScale({ ...BODY_TEXT, fontSize: 36, text: '14:20' })).toBe(1.8);
+  });
+
+  it('reduces the scale for a word that would not fit', () => {
+    expect(getTextScale({ ...BODY_TEXT, text: 'Уведомления' })).toBeCloseTo(2.35, 1);
+  });
+
+  it('keeps an unbroken long text enlarged', () => {
+    expect(getTextScale({ ...BODY_TEXT, text: 'x'.repeat(80) })).toBe(1.3);
+  });
+});
