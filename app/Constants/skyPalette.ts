@@ -24,6 +24,7 @@ export interface PhasePalette {
 }
 
 export const SKY_STOP_OFFSETS = [0, 0.62, 1] as const;
+export const SKY_CROSSFADE_DURATION_MS = 200;
 export const STAR_COLOR = '#FFFFFF';
 export const CLOUD_COLOR = '#FFFFFF';
 export const WINDOW_COLOR = '#FFD98A';

@@ -7,6 +7,7 @@ import { getWallTime } from './wallTime';
 export interface StepScore {
   stepIndex: number;
   instant: number;
+  cityCount: number;
   daytimeCount: number;
   nightCount: number;
   isDaytimeForAll: boolean;
@@ -36,6 +37,7 @@ export function computeStepScores(baseInstant: number, timeZones: readonly strin
     return {
       stepIndex,
       instant,
+      cityCount: timeZones.length,
       daytimeCount,
       nightCount: phases.filter((phase) => phase === 'night').length,
       isDaytimeForAll: daytimeCount === timeZones.length,

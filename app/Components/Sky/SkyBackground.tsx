@@ -1,10 +1,13 @@
+import { useTheme } from '@Contexts/ThemeContext';
 import type { ClockLocation } from '@Domain/city';
+import { getDayPhase } from '@Domain/dayPhase';
 import type { SkyLayout } from '@Domain/sky/geometry';
 import { generateSkyline } from '@Domain/sky/skyline';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SkyScene } from './SkyScene';
+import { useOutgoingMinute } from './useOutgoingMinute';
 
 interface SkyBackgroundProps {
   minuteOfDay: number;
@@ -13,8 +16,11 @@ interface SkyBackgroundProps {
   layout: SkyLayout | null;
 }
 
-/** Fills its parent with the sky of `location`. */
+/** Fills its parent with the sky of `location`, and crossfades when the phase changes. */
 export function SkyBackground({ minuteOfDay, location, layout }: SkyBackgroundProps): ReactElement {
+  const { isReduceMotionEnabled } = useTheme();
+  const outgoingMinute = useOutgoingMinute(minuteOfDay, layout !== null && !isReduceMotionEnabled);
+
   const seed = location.id ?? 0;
   const width = layout?.width;
   const skyline = useMemo(
@@ -25,9 +31,19 @@ export function SkyBackground({ minuteOfDay, location, layout }: SkyBackgroundPr
     () => layout && skyline && { seed, layout, skyline },
     [seed, layout, skyline],
   );
+
+  // The phase is the key, so the outgoing scene stays mounted while it fades above the new one.
+  const sceneMinutes = outgoingMinute === null ? [minuteOfDay] : [minuteOfDay, outgoingMinute];
   return (
     <View aria-hidden style={styles.background}>
-      <SkyScene minuteOfDay={minuteOfDay} scenery={scenery} />
+      {sceneMinutes.map((sceneMinute) => (
+        <SkyScene
+          key={getDayPhase(sceneMinute)}
+          minuteOfDay={sceneMinute}
+          scenery={scenery}
+          isFadingOut={sceneMinute === outgoingMinute}
+        />
+      ))}
     </View>
   );
 }

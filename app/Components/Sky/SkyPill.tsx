@@ -1,21 +1,30 @@
+import { AppText } from '@Components/AppText';
 import { SKY_PALETTE } from '@Constants/skyPalette';
 import { RADIUS, SPACING } from '@Constants/theme';
-import { FONT_FAMILIES, TEXT_VARIANTS } from '@Constants/typography';
 import type { DayPhase } from '@Domain/dayPhase';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 interface SkyPillProps {
   phase: DayPhase;
   label: string;
+  /** At large text, the width that the longest word of `label` must fit. */
+  availableWidth?: number;
 }
 
 /** A short label, such as a day marker, in the inverted text colours of `phase`. */
-export function SkyPill({ phase, label }: SkyPillProps): ReactElement {
+export function SkyPill({ phase, label, availableWidth }: SkyPillProps): ReactElement {
   const { textColor, inverseTextColor } = SKY_PALETTE[phase];
   return (
     <View style={[styles.pill, { backgroundColor: textColor }]}>
-      <Text style={[styles.label, { color: inverseTextColor }]}>{label}</Text>
+      <AppText
+        variant="marker"
+        weight="semibold"
+        availableWidth={availableWidth}
+        style={{ color: inverseTextColor }}
+      >
+        {label}
+      </AppText>
     </View>
   );
 }
@@ -24,13 +33,8 @@ const styles = StyleSheet.create({
   pill: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.sheet,
     paddingHorizontal: SPACING.gap,
     paddingVertical: 2,
-  },
-  label: {
-    fontFamily: FONT_FAMILIES.semibold,
-    fontSize: TEXT_VARIANTS.marker.fontSize,
-    lineHeight: TEXT_VARIANTS.marker.lineHeight,
   },
 });

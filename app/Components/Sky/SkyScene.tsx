@@ -1,4 +1,4 @@
-import { SKY_STOP_OFFSETS } from '@Constants/skyPalette';
+import { SKY_CROSSFADE_DURATION_MS, SKY_STOP_OFFSETS } from '@Constants/skyPalette';
 import { getDayPhase } from '@Domain/dayPhase';
 import { MINUTES_PER_HOUR } from '@Domain/duration';
 import { getCelestialPosition, GLOW_RADIUS } from '@Domain/sky/celestialBody';
@@ -9,6 +9,7 @@ import { getStarOpacity } from '@Domain/sky/stars';
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { css } from 'react-native-reanimated';
 
 import { CelestialBody } from './CelestialBody';
 import { CloudLayer } from './CloudLayer';
@@ -26,22 +27,34 @@ interface SkySceneProps {
   minuteOfDay: number;
   /** Null draws only the gradient. */
   scenery: Scenery | null;
+  isFadingOut: boolean;
 }
+
+const FADE_OUT_STYLE = {
+  ...StyleSheet.absoluteFill,
+  animationName: css.keyframes({ from: { opacity: 1 }, to: { opacity: 0 } }),
+  animationDuration: SKY_CROSSFADE_DURATION_MS,
+  animationFillMode: 'forwards',
+} as const;
 
 /** Fills its parent with the sky of `minuteOfDay`. */
 export const SkyScene = memo(function SkyScene({
   minuteOfDay,
   scenery,
+  isFadingOut,
 }: SkySceneProps): ReactElement {
   return (
-    <>
+    <Animated.View
+      needsOffscreenAlphaCompositing={isFadingOut}
+      style={isFadingOut ? FADE_OUT_STYLE : StyleSheet.absoluteFill}
+    >
       <LinearGradient
         colors={getGradientStops(minuteOfDay)}
         locations={scenery ? getGradientOffsets(scenery.layout) : SKY_STOP_OFFSETS}
         style={StyleSheet.absoluteFill}
       />
       {scenery && <SceneryLayers minuteOfDay={minuteOfDay} {...scenery} />}
-    </>
+    </Animated.View>
   );
 });
 

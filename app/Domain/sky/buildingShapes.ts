@@ -47,8 +47,8 @@ export const TREES: BuildingShape = {
 };
 
 const SPIRE: BuildingShape = {
-  width: 18,
-  outline: 'v-15l.8 -2.5l.7 2l1.5 -11l1.5 11l.7 -2l.8 2.5v3.5h9l3 3.5v8',
+  width: 20,
+  outline: 'v-8l2 -3h5v-4l.8 -2.5l.7 2l1.5 -11l1.5 11l.7 -2l.8 2.5v4h5l2 3v8',
 };
 
 const DOME: BuildingShape = {
@@ -76,16 +76,18 @@ const SETBACK_TOWER: BuildingShape = {
   outline: 'v-13h1.5v-6h1.3v-3h1.2v-2h1l.5 -6l.5 6h1v2h1.2v3h1.3v6h1.5v13',
 };
 
-const TAPERED_TOWER: BuildingShape = { width: 10, outline: 'l3.6 -26l.8 2l.9 -5l4.7 29' };
+const TAPERED_TOWER: BuildingShape = { width: 10, outline: 'l2.5 -24l2 -1l.5 -5l.5 5l2 1l2.5 24' };
 
-const CURVED_TOWER: BuildingShape = { width: 9, outline: 'v-29q9 5 9 19v10' };
+const CURVED_TOWER: BuildingShape = { width: 8, outline: 'v-28q8 1 8 9v19' };
 
-const LINKED_TOWERS: BuildingShape = {
-  width: 14,
-  outline:
-    'v-19h.7v-3l1.5 -2.5l.3 -4.5l.3 4.5l1.5 2.5v3h.7v5h4v-5h.7v-3l1.5 -2.5l.3 -4.5l.3 4.5l1.5 2.5v3h.7v19h-5v-13h-4v13h9',
+const CROWNED_TOWER: BuildingShape = { width: 8, outline: 'v-21h.8l3.2 -6l3.2 6h.8v21' };
+
+const TWIN_MAST_TOWER: BuildingShape = {
+  width: 10,
+  outline: 'v-16h1.5v-8h1.5v-6h.6v6h2.8v-6h.6v6h1.5v5h1.5v19',
 };
 
 export const HISTORIC_LANDMARKS = [SPIRE, DOME, CLOCK_TOWER];
 export const BROADCAST_LANDMARKS = [TELEVISION_TOWER, OBSERVATION_TOWER];
-export const SKYSCRAPER_LANDMARKS = [SETBACK_TOWER, TAPERED_TOWER, CURVED_TOWER, LINKED_TOWERS];
+export const MASTED_SKYSCRAPERS = [SETBACK_TOWER, TAPERED_TOWER, TWIN_MAST_TOWER];
+export const PLAIN_SKYSCRAPERS = [CURVED_TOWER, CROWNED_TOWER];

@@ -2,7 +2,12 @@ import type { Rect, SkyLayout } from './geometry';
 import { createRandomGenerator } from './random';
 import { SKYLINE_HEIGHT } from './skyline';
 
-const CLOUD_WIDTHS = [40, 27, 19];
+/** Larger clouds start lower, so that none covers the top of the sun at noon. */
+const CLOUD_SPECS = [
+  { cloudWidth: 38, minY: 31 },
+  { cloudWidth: 26, minY: 24 },
+  { cloudWidth: 19, minY: 5 },
+];
 const CLOUD_ASPECT_RATIO = 0.4;
 const CANDIDATE_COUNT = 24;
 const TEXT_CLEARANCE = 2;
@@ -12,11 +17,11 @@ const CLOUD_CLEARANCE = 16;
 export function generateClouds(seed: number, { width, height, textRects }: SkyLayout): Rect[] {
   const getRandom = createRandomGenerator(seed);
   const clouds: Rect[] = [];
-  for (const cloudWidth of CLOUD_WIDTHS) {
+  for (const { cloudWidth, minY } of CLOUD_SPECS) {
     const cloudHeight = cloudWidth * CLOUD_ASPECT_RATIO;
     const candidates = Array.from({ length: CANDIDATE_COUNT }, () => ({
       x: Math.round(getRandom(12, width - cloudWidth - 12)),
-      y: Math.round(getRandom(5, height - SKYLINE_HEIGHT - cloudHeight - 6)),
+      y: Math.round(getRandom(minY, height - SKYLINE_HEIGHT - cloudHeight - 8)),
       width: cloudWidth,
       height: cloudHeight,
     }));

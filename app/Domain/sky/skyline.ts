@@ -5,8 +5,9 @@ import {
   HIGH_RISE_ROOFS,
   HISTORIC_LANDMARKS,
   LOW_RISE_ROOFS,
+  MASTED_SKYSCRAPERS,
   MAX_ROOF_HEIGHT,
-  SKYSCRAPER_LANDMARKS,
+  PLAIN_SKYSCRAPERS,
   TREES,
 } from './buildingShapes';
 import { interpolateNumber, type Point } from './geometry';
@@ -119,14 +120,14 @@ function createBuilding(x: number, height: number, getRandom: RandomGenerator): 
   return { x, width, outline: buildOutline(width, height), wallHeight: height - MAX_ROOF_HEIGHT };
 }
 
-/** Every place has a historic landmark; larger cities add a broadcast tower and skyscrapers. */
+/** Every city has a historic landmark; larger cities add a broadcast tower and skyscrapers. */
 function generateLandmarks({ getRandom, width, density, centerX }: CityProfile): Building[] {
   const direction = pickRandomItem([-1, 1], getRandom);
   const slots = [
     { shapes: HISTORIC_LANDMARKS, minDensity: 0, offset: getRandom(0.14, 0.24) },
     { shapes: BROADCAST_LANDMARKS, minDensity: 0.45, offset: -getRandom(0.15, 0.27) },
-    { shapes: SKYSCRAPER_LANDMARKS, minDensity: 0.62, offset: -getRandom(0.03, 0.09) },
-    { shapes: SKYSCRAPER_LANDMARKS.slice(0, 3), minDensity: 0.9, offset: getRandom(0.03, 0.08) },
+    { shapes: MASTED_SKYSCRAPERS, minDensity: 0.62, offset: -getRandom(0.03, 0.09) },
+    { shapes: PLAIN_SKYSCRAPERS, minDensity: 0.82, offset: getRandom(0.03, 0.08) },
   ];
   return slots
     .filter(({ minDensity }) => density >= minDensity)

@@ -1,0 +1,114 @@
+import { SkyBackground } from '@Components/Sky/SkyBackground';
+import { RADIUS, SPACING } from '@Constants/theme';
+import { useTheme } from '@Contexts/ThemeContext';
+import type { ClockLocation } from '@Domain/city';
+import { getCityClock } from '@Domain/clock';
+import { ROW_MIN_HEIGHT, ROW_PADDING, STACKED_BLOCK_GAP } from '@Domain/sky/rowLayout';
+import { useDeviceStore, useFormatter } from '@Hooks/useStores';
+import type { LucideIcon } from 'lucide-react-native';
+import { memo, type ReactElement } from 'react';
+import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
+
+import { useRowLabel } from '../hooks/useRowLabel';
+import { useRowLayout } from '../hooks/useRowLayout';
+import { DetailsBlock, NameBlock, PhaseBlock, TimeBlock } from './RowBlocks';
+
+interface SkyRowProps extends Omit<PressableProps, 'children' | 'style' | 'onLayout'> {
+  location: ClockLocation;
+  instant: number;
+  /** Replaces the country and the offset in the pinned row. */
+  status?: { icon: LucideIcon; label: string };
+  /** False draws only the gradient, which saves time and memory far outside the viewport. */
+  hasScenery: boolean;
+}
+
+/** The time of `location` at `instant`, on the sky of that time. */
+export const SkyRow = memo(function SkyRow({
+  location,
+  instant,
+  status,
+  hasScenery,
+  ...pressableProps
+}: SkyRowProps): ReactElement {
+  const { isLargeText } = useTheme();
+  const { language, formatOffset } = useFormatter();
+  const userTimeZone = useDeviceStore((state) => state.timeZone);
+  const { layout, measureBlock } = useRowLayout();
+
+  const clock = getCityClock({ instant, timeZone: location.timeZone, userTimeZone });
+  const name = location.names[language];
+  const caption = status?.label ?? location.countryNames[language];
+  const label = useRowLabel(name, caption, clock);
+
+  const blockProps = { phase: clock.phase, measureBlock };
+  const nameBlock = <NameBlock name={name} countryCode={location.countryCode} {...blockProps} />;
+  const timeBlock = <TimeBlock minuteOfDay={clock.minuteOfDay} {...blockProps} />;
+  const phaseBlock = <PhaseBlock dayDifference={clock.dayDifference} {...blockProps} />;
+  const detailsBlock = (
+    <DetailsBlock
+      icon={status?.icon}
+      caption={caption}
+      offsetLabel={status ? null : formatOffset(clock.offsetDifferenceMinutes)}
+      {...blockProps}
+    />
+  );
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      style={({ pressed }) => [
+        styles.row,
+        isLargeText && styles.stacked,
+        pressed && styles.pressed,
+      ]}
+      onLayout={(event) => measureBlock('row', event)}
+      {...pressableProps}
+    >
+      <SkyBackground
+        minuteOfDay={clock.minuteOfDay}
+        location={location}
+        layout={hasScenery ? layout : null}
+      />
+      {isLargeText ? (
+        <>
+          {nameBlock}
+          {detailsBlock}
+          {timeBlock}
+          {phaseBlock}
+        </>
+      ) : (
+        <>
+          <View style={styles.line}>
+            {nameBlock}
+            {timeBlock}
+          </View>
+          <View style={styles.line}>
+            {detailsBlock}
+            {phaseBlock}
+          </View>
+        </>
+      )}
+    </Pressable>
+  );
+});
+
+// `buildRowLayout` and `buildStackedRowLayout` derive the text positions from the same metrics.
+const styles = StyleSheet.create({
+  row: {
+    minHeight: ROW_MIN_HEIGHT,
+    paddingTop: ROW_PADDING.top,
+    paddingHorizontal: ROW_PADDING.horizontal,
+    paddingBottom: ROW_PADDING.bottom,
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+  },
+  stacked: { alignItems: 'flex-start', gap: STACKED_BLOCK_GAP },
+  pressed: { transform: [{ scale: 0.98 }] },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.gap,
+  },
+});
