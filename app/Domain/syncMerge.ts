@@ -28,11 +28,12 @@ export interface SyncPlan {
   checkpoint: SyncCheckpoint;
 }
 
+/** 'purge' removes the key from the device and the store; 'drop' from the device only. */
 type KeyResolution =
   | { action: 'upload'; record: UserRecord }
   | { action: 'download'; record: UserRecord; observation: Observation }
-  | { action: 'keep' | 'purge'; observation: Observation | null }
-  | { action: 'drop' };
+  | { action: 'keep'; observation: Observation | null }
+  | { action: 'purge' | 'drop' };
 
 /**
  * Returns a positive number if `first` wins over `second`, and 0 if they are identical. The order
@@ -70,9 +71,9 @@ export function planSync(input: SyncInput): SyncPlan {
         observations[key] = resolution.observation;
         break;
       case 'purge':
+        // No observation remains, so a tombstone that is published again gets a new 30 days.
         if (localRecords.has(key)) localChanges.purgedKeys.push(key);
         expiredKeys.push(key);
-        observations[key] = resolution.observation;
         break;
       case 'drop':
         localChanges.purgedKeys.push(key);
@@ -130,7 +131,7 @@ function resolveKey(key: string, input: SyncInput): KeyResolution {
       : buildObservation(remoteRecord, input.now);
   // Retention counts from publication, so a deletion made offline is also visible for 30 days.
   if (remoteRecord.value.deleted && isPastRetention(observation.firstSeenAt, input.now)) {
-    return { action: 'purge', observation };
+    return { action: 'purge' };
   }
   return comparison < 0
     ? { action: 'download', record: remoteRecord, observation }

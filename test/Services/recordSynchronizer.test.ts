@@ -219,6 +219,24 @@ describe('tombstones', () => {
     expect([phone.getCityIds(), tablet.getCityIds()]).toEqual([[20], [20]]);
   });
 
+  it('retains a purged tombstone anew when another device publishes it again', async () => {
+    const pair = await createPairWithCities(10, 20);
+    const value = buildSavedCity({
+      cityId: 10,
+      deleted: true,
+      updatedAt: '2027-01-16T00:00:00.000Z',
+    });
+    pair.phone.syncStore.injectRecords([{ kind: 'savedCity', value }]);
+    await pair.phone.syncNow();
+    advanceDays(31, pair.phone);
+    await pair.phone.syncNow();
+
+    pair.phone.syncStore.injectRecords([{ kind: 'savedCity', value }]);
+    await pair.phone.syncNow();
+
+    expect(pair.account.payloads.has('savedCity:10')).toBe(true);
+  });
+
   it('does not upload a tombstone that another device purged', async () => {
     const { account, phone, tablet } = await createPairWithCities(10, 20);
     await phone.actions.removeCity(10);
