@@ -63,7 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 11,
+    paddingHorizontal: 9,
     paddingVertical: SPACING.tiny,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,

@@ -54,7 +54,7 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createThemedStyles((colors) => ({
   track: { borderRadius: RADIUS.control, backgroundColor: colors.surface },
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: SPACING.tiny },
   segment: {
     flexGrow: 1,

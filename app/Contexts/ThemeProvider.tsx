@@ -1,6 +1,6 @@
 import {
   FADE_DURATION_MS,
-  LARGE_TEXT_SCALE,
+  isLargeTextLayout,
   resolveColorScheme,
   THEME_COLORS,
 } from '@Constants/theme';
@@ -32,7 +32,7 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
       colorScheme,
       colors: THEME_COLORS[colorScheme],
       fontScale,
-      isLargeText: fontScale > LARGE_TEXT_SCALE,
+      isLargeText: isLargeTextLayout(fontScale, screenWidth),
       iconScale: Math.min(Math.max(fontScale, 1), MAX_ICON_SCALE),
       isReduceMotionEnabled,
       transitionDurationMs: isReduceMotionEnabled ? 0 : FADE_DURATION_MS,

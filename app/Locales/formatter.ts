@@ -68,7 +68,7 @@ export function createFormatter(
 
   function formatTime(minuteOfDay: number): string {
     const { digits, period } = getTimeParts(minuteOfDay);
-    return period === null ? digits : `${digits} ${period}`;
+    return period === null ? digits : preventLineBreaks(`${digits} ${period}`);
   }
 
   function formatOffset(offsetMinutes: number): string {
@@ -84,9 +84,10 @@ export function createFormatter(
   function formatDuration(minuteCount: number): string {
     const hours = Math.floor(minuteCount / MINUTES_PER_HOUR);
     const minutes = minuteCount % MINUTES_PER_HOUR;
-    if (hours === 0) return t('format.minutes', { value: minutes });
-    if (minutes === 0) return t('format.hours', { value: hours });
-    return `${t('format.hours', { value: hours })} ${t('format.minutes', { value: minutes })}`;
+    const hourText = preventLineBreaks(t('format.hours', { value: hours }));
+    const minuteText = preventLineBreaks(t('format.minutes', { value: minutes }));
+    if (hours === 0) return minuteText;
+    return minutes === 0 ? hourText : `${hourText} ${minuteText}`;
   }
 
   function formatCountdown(minuteCount: number): string {
@@ -128,6 +129,10 @@ export function formatSignedHours(offsetMinutes: number): string {
   const hours = Math.floor(Math.abs(offsetMinutes) / MINUTES_PER_HOUR);
   const minutes = Math.abs(offsetMinutes) % MINUTES_PER_HOUR;
   return `${formatSign(offsetMinutes)}${hours}${minutes === 0 ? '' : `:${padTwoDigits(minutes)}`}`;
+}
+
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
 }
 
 function formatSign(value: number): string {

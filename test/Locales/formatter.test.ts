@@ -5,9 +5,9 @@ import { buildFormatter } from '../support/builders';
 describe('formatter', () => {
   it.each([
     ['00:05', true, '00:05'],
-    ['00:05', false, '12:05 AM'],
-    ['12:00', false, '12:00 PM'],
-    ['23:59', false, '11:59 PM'],
+    ['00:05', false, '12:05\u00A0AM'],
+    ['12:00', false, '12:00\u00A0PM'],
+    ['23:59', false, '11:59\u00A0PM'],
   ])('formats %s with uses24HourClock %s as %s', (isoTime, uses24HourClock, expected) => {
     expect(buildFormatter('en', uses24HourClock).formatTime(parseIsoTime(isoTime))).toBe(expected);
   });
@@ -33,10 +33,10 @@ describe('formatter', () => {
   });
 
   it.each([
-    [1, 'in 1 min'],
-    [60, 'in 1 h'],
-    [280, 'in 4 h 40 min'],
-    [2879, 'in 47 h 59 min'],
+    [1, 'in 1\u00A0min'],
+    [60, 'in 1\u00A0h'],
+    [280, 'in 4\u00A0h 40\u00A0min'],
+    [2879, 'in 47\u00A0h 59\u00A0min'],
     [2880, 'in 2 days'],
   ])('formats a countdown of %d minutes as %s', (minuteCount, expected) => {
     expect(buildFormatter().formatCountdown(minuteCount)).toBe(expected);

@@ -9,7 +9,7 @@ describe('formatRepeatSummary', () => {
     [
       { repeat: 'weekdays', mode: 'beforeEvent', minutesBefore: 90 },
       1,
-      'Weekdays · 1 h 30 min before',
+      'Weekdays · 1\u00A0h 30\u00A0min before',
     ],
     [{ repeat: 'custom', customDays: [7, 2] }, 1, 'Tue, Sun'],
     [{ repeat: 'custom', customDays: [2, 7] }, 7, 'Sun, Tue'],

@@ -77,7 +77,7 @@ describe('an edit', () => {
 describe('a device change', () => {
   it.each([
     [{ languageCodes: ['es'] }, '09:00 en Tokyo'],
-    [{ uses24HourClock: false }, '9:00 AM in Tokyo'],
+    [{ uses24HourClock: false }, '9:00\u00A0AM in Tokyo'],
   ])('%j updates the pending text', async (settings, expectedBody) => {
     const { scheduler, deviceEnvironment } = await launchWithReminder();
 

@@ -28,16 +28,11 @@ export function StatusPill({
       <View style={[styles.pill, isActive && styles.active]}>
         {!isActive && <AppIcon icon={STATUS_ICONS[status]} size={12} />}
         <AppText variant="marker" color={isActive ? 'accentText' : 'text'} style={styles.label}>
-          {joinUnitsToNumbers(label)}
+          {label}
         </AppText>
       </View>
     </View>
   );
-}
-
-/** Replaces the space after a number with a no-break space. */
-function joinUnitsToNumbers(text: string): string {
-  return text.replace(/(\d) /g, '$1\u00A0');
 }
 
 const useStyles = createThemedStyles((colors) => ({
