@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { CITY_IDS, expect, openApp, saveCities, test } from './support/preview';
+import { CITY_IDS, expect, openApp, openTab, saveCities, test } from './support/preview';
 
 const UTC_CITY_ID = 1;
 
@@ -69,6 +69,21 @@ test('saves UTC like a city', async ({ page }) => {
   await getResult(page, UTC_CITY_ID).click();
 
   await expect(page.getByTestId(`clock-row-${UTC_CITY_ID}`)).toContainText(/19:2\d/);
+});
+
+test("chooses a reminder's zone, even a city that is already added", async ({ page }) => {
+  await openApp(page);
+  await saveCities(page, [CITY_IDS.tokyo]);
+  await openTab(page, 'Reminders');
+  await page.getByTestId('add-button').click();
+  const zoneField = page.getByRole('button', { name: /^Time zone/ });
+  await zoneField.click();
+  await page.getByRole('button', { name: 'Search for a city' }).click();
+  await getInput(page).fill('tok');
+
+  await getResult(page, CITY_IDS.tokyo).click();
+
+  await expect(zoneField).toContainText('Tokyo');
 });
 
 test('labels abbreviation matches and keeps name matches in view', async ({ page }) => {
