@@ -21,7 +21,7 @@ describe('formatTransition', () => {
     ['en', { ...TRANSITION, shiftMinutes: -30 }, 'Clocks go back 30\u00A0min on 28 March'],
     ['en', { ...TRANSITION, isDistant: true }, 'Clocks go forward 1\u00A0h on 28 Mar 2027'],
     ['en', null, 'No clock changes planned'],
-    ['ru', TRANSITION, '28 марта часы переведут на 1 ч вперёд'],
+    ['ru', TRANSITION, '28 марта часы переведут на 1\u00A0ч вперёд'],
     ['es', TRANSITION, 'Los relojes se adelantan 1\u00A0h el 28 de marzo'],
     ['fr', TRANSITION, 'Les horloges avancent de 1\u00A0h le 28 mars'],
   ])('in %s formats %j as "%s"', (language, transition, expected) => {
