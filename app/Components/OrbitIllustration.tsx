@@ -7,9 +7,9 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { SkyBadge } from './Sky/SkyBadge';
 
-const SIZE = 160;
+const ILLUSTRATION_SIZE = 160;
 const BADGE_SIZE = 36;
-const ORBIT_RADIUS = (SIZE - BADGE_SIZE) / 2;
+const ORBIT_RADIUS = (ILLUSTRATION_SIZE - BADGE_SIZE) / 2;
 
 /** Dawn, day, dusk and night, clockwise from the left. */
 const BADGES = [
@@ -24,10 +24,10 @@ export function OrbitIllustration({ icon: Icon }: { icon: LucideIcon }): ReactEl
   const { colors } = useTheme();
   return (
     <View aria-hidden style={styles.container}>
-      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
+      <Svg width={ILLUSTRATION_SIZE} height={ILLUSTRATION_SIZE} style={StyleSheet.absoluteFill}>
         <Circle
-          cx={SIZE / 2}
-          cy={SIZE / 2}
+          cx={ILLUSTRATION_SIZE / 2}
+          cy={ILLUSTRATION_SIZE / 2}
           r={ORBIT_RADIUS}
           fill="none"
           stroke={colors.tabBarIndicator}
@@ -47,6 +47,11 @@ export function OrbitIllustration({ icon: Icon }: { icon: LucideIcon }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  container: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  container: {
+    width: ILLUSTRATION_SIZE,
+    height: ILLUSTRATION_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   badge: { position: 'absolute' },
 });

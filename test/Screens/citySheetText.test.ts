@@ -17,13 +17,13 @@ function normalizeSpaces(text: string) {
 
 describe('formatTransition', () => {
   it.each([
-    ['en', TRANSITION, 'Clocks go forward 1\u00A0h on 28 March'],
-    ['en', { ...TRANSITION, shiftMinutes: -30 }, 'Clocks go back 30\u00A0min on 28 March'],
-    ['en', { ...TRANSITION, isDistant: true }, 'Clocks go forward 1\u00A0h on 28 Mar 2027'],
+    ['en', TRANSITION, 'Clocks go forward 1 h on 28 March'],
+    ['en', { ...TRANSITION, shiftMinutes: -30 }, 'Clocks go back 30 min on 28 March'],
+    ['en', { ...TRANSITION, isDistant: true }, 'Clocks go forward 1 h on 28 Mar 2027'],
     ['en', null, 'No clock changes planned'],
-    ['ru', TRANSITION, '28 марта часы переведут на 1\u00A0ч вперёд'],
-    ['es', TRANSITION, 'Los relojes se adelantan 1\u00A0h el 28 de marzo'],
-    ['fr', TRANSITION, 'Les horloges avancent de 1\u00A0h le 28 mars'],
+    ['ru', TRANSITION, '28 марта часы переведут на 1 ч вперёд'],
+    ['es', TRANSITION, 'Los relojes se adelantan 1 h el 28 de marzo'],
+    ['fr', TRANSITION, 'Les horloges avancent de 1 h le 28 mars'],
   ])('in %s formats %j as "%s"', (language, transition, expected) => {
     expect(normalizeSpaces(formatTransition(buildFormatter(language), transition))).toBe(expected);
   });
@@ -42,8 +42,8 @@ describe('formatZoneLabel', () => {
 
 describe('formatOffsetDifference', () => {
   it.each([
-    [630, '10\u00A0h 30\u00A0min ahead of you'],
-    [-180, '3\u00A0h behind you'],
+    [630, '10 h 30 min ahead of you'],
+    [-180, '3 h behind you'],
     [0, 'Same time as you'],
   ])('formats %d minutes as "%s"', (minuteCount, expected) => {
     expect(normalizeSpaces(formatOffsetDifference(buildFormatter(), minuteCount))).toBe(expected);
