@@ -33,6 +33,7 @@ interface CitySheetProps {
 export function CitySheet({ location, ...props }: CitySheetProps): ReactElement {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const { language } = useFormatter();
 
   function openEditor({ id, timeZone }: ClockLocation): void {
     props.onClose();
@@ -42,7 +43,11 @@ export function CitySheet({ location, ...props }: CitySheetProps): ReactElement 
   }
 
   return (
-    <Sheet isVisible={location !== null && isFocused} onClose={props.onClose}>
+    <Sheet
+      isVisible={location !== null && isFocused}
+      onClose={props.onClose}
+      label={location?.names[language]}
+    >
       {location && (
         <CitySheetContent {...props} location={location} onRemind={() => openEditor(location)} />
       )}
@@ -85,7 +90,7 @@ function CitySheetContent(props: CitySheetContentProps): ReactElement {
 
   return (
     <>
-      <CitySky location={location} clock={clock} />
+      <CitySky location={location} instant={instant} clock={clock} />
       <ZoneFacts
         timeZone={location.timeZone}
         instant={instant}

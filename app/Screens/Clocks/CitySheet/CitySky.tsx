@@ -18,17 +18,24 @@ import { formatFullDate } from './citySheetText';
 
 /** The share of the screen width that the text leaves to the sun or moon. */
 const FREE_WIDTH_RATIO = 0.26;
+/** The screen width per character at which a word of the name fits beside the sun or moon. */
+const NAME_CHARACTER_WIDTH = 26;
 
 interface CitySkyProps {
   location: ClockLocation;
+  instant: number;
   clock: CityClock;
 }
 
-export function CitySky({ location, clock }: CitySkyProps): ReactElement {
+export function CitySky({ location, instant, clock }: CitySkyProps): ReactElement {
   const formatter = useFormatter();
   const now = useDeviceStore((state) => state.now);
-  const { isLargeText, iconScale, screenWidth } = useTheme();
-  const freeWidth = isLargeText ? 0 : Math.round(screenWidth * FREE_WIDTH_RATIO);
+  const { isLargeText, fontScale, iconScale, screenWidth } = useTheme();
+  const name = location.names[formatter.language];
+  const longestWordLength = Math.max(...name.split(/[ -]/).map((word) => word.length));
+  const needsFullWidth =
+    isLargeText || longestWordLength * NAME_CHARACTER_WIDTH * fontScale > screenWidth;
+  const freeWidth = needsFullWidth ? 0 : Math.round(screenWidth * FREE_WIDTH_RATIO);
   const color = getSkyTextColor(clock.phase);
   const countryName = location.countryNames[formatter.language];
 
@@ -43,7 +50,7 @@ export function CitySky({ location, clock }: CitySkyProps): ReactElement {
         <View style={!isLargeText && styles.line}>
           <Flag countryCode={location.countryCode} size={24} globeColor={color} />
           <AppText role="heading" variant="heading" style={[styles.shrinkable, { color }]}>
-            {location.names[formatter.language]}
+            {name}
           </AppText>
         </View>
         {countryName !== '' && (
@@ -58,6 +65,9 @@ export function CitySky({ location, clock }: CitySkyProps): ReactElement {
           {formatFullDate(formatter, clock.epochDay, now)}
         </AppText>
         <View style={[styles.line, styles.markers]}>
+          {instant !== now && (
+            <SkyPill phase={clock.phase} label={formatter.t('citySheet.shifted')} />
+          )}
           {clock.dayDifference !== 0 && (
             <SkyPill
               phase={clock.phase}

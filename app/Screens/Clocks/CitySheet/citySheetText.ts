@@ -1,6 +1,6 @@
 import type { SharedTime } from '@Domain/sharedTimes';
 import { getUtcOffsetMinutes } from '@Domain/timeZone';
-import { formatIsoDate, getUtcWallTime } from '@Domain/wallTime';
+import { getUtcWallTime, getYear } from '@Domain/wallTime';
 import { getZoneAbbreviation, type ZoneTransition } from '@Domain/zoneDetails';
 import { capitalizeText, formatSignedHours, type Formatter } from '@Locales/formatter';
 
@@ -19,9 +19,9 @@ export function formatZoneLabel({ t }: Formatter, timeZone: string, instant: num
 
 export function formatOffsetDifference(formatter: Formatter, differenceMinutes: number): string {
   if (differenceMinutes === 0) return formatter.t('citySheet.sameTime');
-  return formatter.t(differenceMinutes > 0 ? 'citySheet.ahead' : 'citySheet.behind', {
-    duration: formatter.formatDuration(Math.abs(differenceMinutes)),
-  });
+  const duration = formatter.formatDuration(Math.abs(differenceMinutes));
+  const key = differenceMinutes > 0 ? 'clocks.row.ahead' : 'clocks.row.behind';
+  return capitalizeText(formatter.t(key, { duration }));
 }
 
 export function formatTransition(formatter: Formatter, transition: ZoneTransition | null): string {
@@ -43,8 +43,4 @@ export function formatSharedTimes(formatter: Formatter, sharedTimes: SharedTime[
     }),
   );
   return lines.join('\n');
-}
-
-function getYear(epochDay: number): string {
-  return formatIsoDate(epochDay).slice(0, 4);
 }

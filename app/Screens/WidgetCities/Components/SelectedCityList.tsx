@@ -64,6 +64,7 @@ export function SelectedCityList(props: SelectedCityListProps): ReactElement {
         sortEnabled={isEditable}
         scrollableRef={scrollRef}
         overDrag="vertical"
+        enableActiveItemSnap={false}
         activeItemScale={1.02}
         inactiveItemOpacity={1}
         itemEntering={null}
@@ -71,6 +72,7 @@ export function SelectedCityList(props: SelectedCityListProps): ReactElement {
         activationAnimationDuration={transitionDurationMs}
         dropAnimationDuration={transitionDurationMs}
         onDragStart={() => hapticFeedback.playImpact()}
+        onOrderChange={() => hapticFeedback.playSelection()}
         onDragEnd={({ fromIndex, toIndex }) => {
           const city = cities[fromIndex];
           if (city && fromIndex !== toIndex) void moveCity(city, toIndex);
