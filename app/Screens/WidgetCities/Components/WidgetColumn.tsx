@@ -68,7 +68,7 @@ export function WidgetColumn(props: WidgetColumnProps): ReactElement {
     <View aria-hidden style={size}>
       <WidgetSky city={city} minuteOfDay={clock.minuteOfDay} size={size} />
       <View style={[styles.content, padding]}>
-        <View style={styles.header}>
+        <View style={[styles.header, { height: FLAG_SIZE * LINE_HEIGHT_RATIO * scale }]}>
           <Flag
             countryCode={city.countryCode}
             size={(FLAG_SIZE * scale) / iconScale}

@@ -29,7 +29,7 @@ export function WidgetSky({ city, minuteOfDay, size }: WidgetSkyProps): ReactEle
 
   return (
     <View style={styles.sky}>
-      <SkyScene minuteOfDay={minuteOfDay} scenery={null} />
+      <SkyScene minuteOfDay={minuteOfDay} scenery={null} isFadingOut={false} />
       <View style={{ opacity: getStarOpacity(minuteOfDay) }}>
         <StarLayer seed={city.id} layout={layout} />
       </View>
