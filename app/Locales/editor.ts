@@ -124,7 +124,7 @@ export const editor = defineMessages({
     time: 'Hora',
     eventTime: 'Hora del evento',
     inCity: 'en {{city}}',
-    modes: { exact: 'Exacta', moment: 'Momento', beforeEvent: 'Antes del evento' },
+    modes: { exact: 'Exacta', moment: 'Momento', beforeEvent: 'Antelación' },
     moments: {
       morning: 'Mañana',
       workStart: 'Inicio de jornada',
@@ -133,7 +133,7 @@ export const editor = defineMessages({
       evening: 'Tarde',
     },
     minutesBefore: 'Minutos antes',
-    minutesBeforePresets: 'Antelación',
+    minutesBeforePresets: 'Cuánto antes avisar',
     repeat: 'Repetir',
     customRepeat: 'Elegir días',
     days: 'Días',
@@ -179,7 +179,7 @@ export const editor = defineMessages({
     time: 'Heure',
     eventTime: 'Heure de l’événement',
     inCity: '{{city}}',
-    modes: { exact: 'Exacte', moment: 'Moment', beforeEvent: 'Avant l’événement' },
+    modes: { exact: 'Exacte', moment: 'Moment', beforeEvent: 'En avance' },
     moments: {
       morning: 'Matin',
       workStart: 'Début du travail',

@@ -26,5 +26,4 @@ export const useFieldStyles = createThemedStyles((colors) => ({
   invalid: { borderColor: colors.dangerText },
   /** For a control without a border. */
   invalidOutline: { boxShadow: `inset 0 0 0 ${BORDER_WIDTH}px ${colors.dangerText}` },
-  fill: { flex: 1 },
 }));

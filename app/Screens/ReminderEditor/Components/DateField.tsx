@@ -2,7 +2,7 @@ import { ListGroup } from '@Components/ListGroup';
 import { ListRow } from '@Components/ListRow';
 import { useServices } from '@Contexts/RuntimeContext';
 import type { ReminderTiming } from '@Domain/reminder';
-import { formatIsoDate, getWallTime, parseIsoDate } from '@Domain/wallTime';
+import { formatIsoDate, getWallTime, getYear, parseIsoDate } from '@Domain/wallTime';
 import { useDeviceStore, useFormatter } from '@Hooks/useStores';
 import { capitalizeText } from '@Locales/formatter';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -32,7 +32,7 @@ export function DateField({ timing, cityName }: DateFieldProps): ReactElement {
   const today = useDeviceStore(({ now }) => getWallTime(now, timing.timeZone).epochDay);
 
   const epochDay = timing.onceDate === null ? today : parseIsoDate(timing.onceDate);
-  const isCurrentYear = formatIsoDate(epochDay).slice(0, 4) === formatIsoDate(today).slice(0, 4);
+  const isCurrentYear = getYear(epochDay) === getYear(today);
   const date = capitalizeText(formatDate(epochDay, isCurrentYear ? 'full' : 'fullWithYear'));
   const label = t(timing.mode === 'beforeEvent' ? 'editor.eventDate' : 'editor.date');
 

@@ -11,6 +11,9 @@ import { ChipGroup } from './ChipGroup';
 import { FieldError } from './FieldError';
 import { TextField } from './TextField';
 
+/** Longer than any valid input, so that a truncated paste fails validation instead of changing value. */
+const MAX_INPUT_LENGTH = 12;
+
 /** A number of minutes that the user types or fills from a preset. */
 export function MinutesBeforeField({ ref }: { ref: ViewRef }): ReactElement {
   const { t } = useTranslation();
@@ -27,6 +30,7 @@ export function MinutesBeforeField({ ref }: { ref: ViewRef }): ReactElement {
           value={value}
           onChangeText={setValue}
           isInvalid={isInvalid}
+          maxLength={MAX_INPUT_LENGTH}
           inputMode="numeric"
           returnKeyType="done"
           selectTextOnFocus

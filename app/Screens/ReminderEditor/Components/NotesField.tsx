@@ -16,7 +16,6 @@ export function NotesField(): ReactElement {
       onChangeText={setValue}
       lengthLimit={MAX_NOTES_LENGTH}
       multiline
-      scrollEnabled={false}
     />
   );
 }

@@ -1,9 +1,10 @@
 import { AppText } from '@Components/AppText';
 import { RADIUS, SPACING } from '@Constants/theme';
+import { MINUTES_PER_DAY } from '@Domain/duration';
 import { type FirePreview, getFirePreview } from '@Domain/firePreview';
 import type { ReminderTiming } from '@Domain/reminder';
 import type { ValidatedField } from '@Domain/reminderForm';
-import { getIsoWeekday, getWallTime } from '@Domain/wallTime';
+import { getIsoWeekday } from '@Domain/wallTime';
 import { createThemedStyles } from '@Hooks/createThemedStyles';
 import { useDeviceStore, useFormatter } from '@Hooks/useStores';
 import { capitalizeText, type Formatter } from '@Locales/formatter';
@@ -13,7 +14,7 @@ import { View } from 'react-native';
 import { useErrorMessage } from '../hooks/useErrorMessage';
 
 /** Beyond this distance a weekday is ambiguous, so the preview shows dates. */
-const MAX_WEEKDAY_DISTANCE_DAYS = 6;
+const MAX_WEEKDAY_DISTANCE_MINUTES = 6 * MINUTES_PER_DAY;
 
 interface PreviewLineProps {
   timing: ReminderTiming;
@@ -43,7 +44,7 @@ export function PreviewLine({
   const textStyle = isPinned && styles.centered;
 
   function formatDetails(firePreview: FirePreview): string {
-    const days = formatFireDays(firePreview, getWallTime(now, userTimeZone).epochDay, formatter);
+    const days = formatFireDays(firePreview, formatter);
     const status = isPaused
       ? t('editor.preview.paused')
       : formatCountdown(firePreview.remainingMinutes);
@@ -80,13 +81,12 @@ function formatFireTimes(
 }
 
 function formatFireDays(
-  { zoneTime, userTime }: FirePreview,
-  userEpochDay: number,
+  { zoneTime, userTime, remainingMinutes }: FirePreview,
   { t, formatDate, formatWeekday }: Formatter,
 ): string {
   if (zoneTime.epochDay === userTime.epochDay) return formatDate(zoneTime.epochDay, 'full');
 
-  const isDistant = userTime.epochDay - userEpochDay > MAX_WEEKDAY_DISTANCE_DAYS;
+  const isDistant = remainingMinutes > MAX_WEEKDAY_DISTANCE_MINUTES;
   const [day, userDay] = [zoneTime, userTime].map(({ epochDay }) =>
     isDistant ? formatDate(epochDay, 'short') : formatWeekday(getIsoWeekday(epochDay), 'long'),
   );

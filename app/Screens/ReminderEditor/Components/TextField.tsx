@@ -6,14 +6,14 @@ import { countCodePoints, limitEditedText } from '@Domain/textLimit';
 import { createThemedStyles } from '@Hooks/createThemedStyles';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, Pressable, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useFieldStyles } from '../styles';
 
 /** The fraction of `lengthLimit` from which the counter shows. */
 const COUNTER_THRESHOLD = 0.75;
 
-interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'style'> {
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   value: string;
   onChangeText(text: string): void;
@@ -77,7 +77,9 @@ export function TextField({
           // A single-line input would clip its placeholder at large text.
           placeholder={isLargeText ? undefined : placeholder}
           placeholderTextColor={colors.secondaryText}
-          selectionColor={colors.accentText}
+          cursorColor={colors.accentText}
+          // Android paints the selection in this colour without adding transparency.
+          selectionColor={Platform.OS === 'android' ? colors.accentGlow : colors.accentText}
           keyboardAppearance={colorScheme}
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
@@ -119,7 +121,7 @@ const useStyles = createThemedStyles((colors) => ({
     outlineWidth: 0,
   },
   multilineInput: {
-    minHeight: 2 * MIN_TOUCH_SIZE,
+    minHeight: 72,
     paddingTop: SPACING.medium,
     fontFamily: FONT_FAMILIES.regular,
     fontSize: TEXT_VARIANTS.body.fontSize,

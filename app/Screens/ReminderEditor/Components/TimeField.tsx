@@ -33,7 +33,6 @@ export function TimeField({ name, cityName }: TimeFieldProps): ReactElement {
   const minuteOfDay = parseIsoTime(value);
   const label = t(`editor.${name}`);
   const cityLabel = t('editor.inCity', { city: cityName });
-  const captionStyle = !isLargeText && styles.caption;
 
   return (
     <>
@@ -43,14 +42,16 @@ export function TimeField({ name, cityName }: TimeFieldProps): ReactElement {
         style={[fieldStyles.field, !isLargeText && fieldStyles.row, styles.card]}
       >
         {!isLargeText && <SkyBadge minuteOfDay={minuteOfDay} size={46} />}
-        <TimeText minuteOfDay={minuteOfDay} />
-        <View style={!isLargeText && fieldStyles.fill}>
-          {name === 'eventTime' && (
-            <AppText variant="secondary" weight="medium" style={captionStyle}>
-              {label}
-            </AppText>
-          )}
-          <AppText variant="secondary" color="secondaryText" style={captionStyle}>
+        <View style={!isLargeText && styles.textRow}>
+          <View>
+            {name === 'eventTime' && (
+              <AppText variant="marker" color="secondaryText">
+                {label}
+              </AppText>
+            )}
+            <TimeText minuteOfDay={minuteOfDay} />
+          </View>
+          <AppText variant="secondary" color="secondaryText" style={styles.city}>
             {cityLabel}
           </AppText>
         </View>
@@ -72,5 +73,13 @@ export function TimeField({ name, cityName }: TimeFieldProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.medium },
-  caption: { textAlign: 'right' },
+  textRow: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.gap,
+  },
+  city: { maxWidth: '100%' },
 });

@@ -1,3 +1,4 @@
+import { useTheme } from '@Contexts/ThemeContext';
 import { MAX_TITLE_LENGTH } from '@Domain/reminder';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { TextField } from './TextField';
 
 export function TitleField({ ref }: { ref: ViewRef }): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const fieldStyles = useFieldStyles();
   const { value, setValue, isInvalid } = useFormField('title');
 
@@ -20,11 +22,14 @@ export function TitleField({ ref }: { ref: ViewRef }): ReactElement {
         label={t('editor.title')}
         placeholder={t('editor.titlePlaceholder')}
         value={value}
-        onChangeText={setValue}
+        onChangeText={(text) => setValue(text.replace(/[\r\n]+/g, ' '))}
         lengthLimit={MAX_TITLE_LENGTH}
         isInvalid={isInvalid}
         autoComplete="off"
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        // One line holds only a few characters at large text.
+        multiline={isLargeText}
       />
       {isInvalid && <FieldError field="title" />}
     </View>

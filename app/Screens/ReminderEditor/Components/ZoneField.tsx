@@ -48,7 +48,7 @@ export function ZoneField({ location, onChange }: ZoneFieldProps): ReactElement 
         style={[fieldStyles.field, fieldStyles.row]}
       >
         {!isLargeText && <Flag countryCode={location.countryCode} />}
-        <View style={[fieldStyles.fill, !isLargeText && styles.names]}>
+        <View style={[styles.column, !isLargeText && styles.names]}>
           <AppText availableWidth={availableWidth} style={styles.text}>
             {name}
           </AppText>
@@ -81,6 +81,7 @@ export function ZoneField({ location, onChange }: ZoneFieldProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  column: { flex: 1 },
   names: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   text: { maxWidth: '100%' },
 });
