@@ -148,6 +148,8 @@ test('keeps the input while a zone is found by search', async ({ page }) => {
 
 test('stores the days, sound, level and notes', async ({ page }) => {
   await openNewReminder(page);
+  // The browser reports an error when a sound stops before it has loaded.
+  await page.evaluate(() => void (window.preview.services.soundPlayer.playSound = async () => {}));
   await getTextbox(page, 'Title').fill('Review');
   await selectOption(page, 'Custom');
   await page.getByRole('checkbox', { name: 'Thursday' }).click();

@@ -19,7 +19,7 @@ export function WeekdayField(): ReactElement {
   const firstWeekday = useDeviceStore((state) => state.firstWeekday);
   const { value: selectedDays, setValue, isInvalid } = useFormField('customDays');
 
-  function toggleDay(weekday: number): void {
+  function toggleWeekday(weekday: number): void {
     const otherDays = selectedDays.filter((day) => day !== weekday);
     setValue(selectedDays.includes(weekday) ? otherDays : [...otherDays, weekday].sort());
   }
@@ -31,7 +31,7 @@ export function WeekdayField(): ReactElement {
       label: capitalizeText(formatWeekday(weekday, 'long')),
     })),
     selectedValues: selectedDays,
-    onPress: toggleDay,
+    onPress: toggleWeekday,
   };
   const error = isInvalid && <FieldError field="customDays" />;
 
