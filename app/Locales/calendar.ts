@@ -20,9 +20,8 @@ export const calendar = defineMessages({
     add: 'В календарь',
     share: 'Отправить файл',
     added: 'Добавлено в календарь',
-    denied: 'Нет доступа к календарю. Нажмите «Отправить файл», чтобы поделиться событием.',
-    noWritableCalendar:
-      'На телефоне нет подходящего календаря. Нажмите «Отправить файл», чтобы поделиться событием.',
+    denied: 'Нет доступа к календарю. Нажмите «Отправить файл».',
+    noWritableCalendar: 'Нет подходящего календаря. Нажмите «Отправить файл».',
     addFailed: 'Не удалось добавить событие. Повторите или нажмите «Отправить файл».',
     shareFailed: 'Не удалось отправить файл события. Попробуйте ещё раз.',
     duplicate: {
@@ -37,8 +36,7 @@ export const calendar = defineMessages({
     share: 'Compartir evento',
     added: 'Añadido a tu calendario',
     denied: 'No hay acceso al calendario. Usa «Compartir evento» en su lugar.',
-    noWritableCalendar:
-      'Este teléfono no tiene un calendario donde añadirlo. Usa «Compartir evento» en su lugar.',
+    noWritableCalendar: 'No hay un calendario disponible. Usa «Compartir evento» en su lugar.',
     addFailed: 'No se pudo añadir el evento. Vuelve a intentarlo o usa «Compartir evento».',
     shareFailed: 'No se pudo compartir el archivo del evento. Vuelve a intentarlo.',
     duplicate: {
@@ -54,7 +52,7 @@ export const calendar = defineMessages({
     denied:
       'L’accès au calendrier est désactivé. Utilisez plutôt «\u00a0Partager le fichier\u00a0».',
     noWritableCalendar:
-      'Ce téléphone n’a aucun calendrier modifiable. Utilisez plutôt «\u00a0Partager le fichier\u00a0».',
+      'Aucun calendrier modifiable. Utilisez plutôt «\u00a0Partager le fichier\u00a0».',
     addFailed:
       'Impossible d’ajouter l’événement. Réessayez ou utilisez «\u00a0Partager le fichier\u00a0».',
     shareFailed: 'Impossible de partager le fichier. Veuillez réessayer.',

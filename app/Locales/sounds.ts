@@ -5,7 +5,7 @@ export const sounds = defineMessages({
     title: 'Sound',
     play: 'Play {{name}}',
     stop: 'Stop {{name}}',
-    defaultHint: 'Set in your phone’s settings. No preview here.',
+    defaultHint: 'Your phone’s own sound. No preview.',
     playFailed: 'Couldn’t play that sound. Please try again.',
     names: {
       default: 'System default',
@@ -20,7 +20,7 @@ export const sounds = defineMessages({
     title: 'Звук',
     play: 'Прослушать: {{name}}',
     stop: 'Остановить: {{name}}',
-    defaultHint: 'Задаётся в настройках телефона. Здесь его не прослушать.',
+    defaultHint: 'Звук телефона. Здесь не играет.',
     playFailed: 'Не удалось воспроизвести звук. Попробуйте ещё раз.',
     names: {
       default: 'Стандартный',
@@ -35,7 +35,7 @@ export const sounds = defineMessages({
     title: 'Sonido',
     play: 'Reproducir {{name}}',
     stop: 'Detener {{name}}',
-    defaultHint: 'Se elige en los ajustes del teléfono. Aquí no se puede escuchar.',
+    defaultHint: 'No se puede escuchar aquí.',
     playFailed: 'No se pudo reproducir el sonido. Vuelve a intentarlo.',
     names: {
       default: 'Del sistema',
@@ -50,7 +50,7 @@ export const sounds = defineMessages({
     title: 'Son',
     play: 'Écouter {{name}}',
     stop: 'Arrêter {{name}}',
-    defaultHint: 'Défini dans les réglages du téléphone. Pas d’aperçu ici.',
+    defaultHint: 'Pas d’aperçu pour ce son.',
     playFailed: 'Impossible de lire ce son. Veuillez réessayer.',
     names: {
       default: 'Son du système',

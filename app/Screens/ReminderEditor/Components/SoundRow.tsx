@@ -1,4 +1,3 @@
-import { AppIcon } from '@Components/AppIcon';
 import { AppText } from '@Components/AppText';
 import { PressableSurface } from '@Components/PressableSurface';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@Constants/theme';
@@ -14,8 +13,8 @@ import { View } from 'react-native';
 
 import { SoundBars } from './SoundBars';
 
-/** The width of a row that is not available to its text: gutters, padding, disc and check mark. */
-const NON_TEXT_WIDTH = 160;
+/** The gutters, padding, disc and check mark of a row, plus a margin for words of wide letters. */
+const NON_TEXT_WIDTH = 172;
 
 interface SoundRowProps {
   name: string;
@@ -77,8 +76,8 @@ export function SoundRow({
           )}
         </View>
         {isPlaying && !isLargeText && <SoundBars />}
-        <View style={!isSelected && styles.hidden}>
-          <AppIcon icon={Check} color="accentText" />
+        <View aria-hidden style={!isSelected && styles.hidden}>
+          <Check size={isLargeText ? 26 : 20} color={colors.accentText} />
         </View>
       </PressableSurface>
     </View>
