@@ -180,6 +180,21 @@ test('orders the day toggles from the first weekday of the device', async ({ pag
   await expect(page.getByRole('checkbox')).toHaveText(['Su', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa']);
 });
 
+test('gives each day toggle a full touch target at width 320', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openNewReminder(page);
+  await selectOption(page, 'Custom');
+
+  const visibleWidths = await page.getByRole('checkbox').evaluateAll((toggles) =>
+    toggles.map((toggle) => {
+      const { left, right } = toggle.getBoundingClientRect();
+      return Math.min(right, window.innerWidth) - Math.max(left, 0);
+    }),
+  );
+
+  expect(visibleWidths).toEqual(Array(7).fill(44));
+});
+
 test('prefills the displayed time of a city', async ({ page }) => {
   await openApp(page);
   await saveCities(page, [CITY_IDS.tokyo]);
