@@ -67,7 +67,7 @@ export const clocks = defineMessages({
       bestTime: 'Лучшее время',
       alreadyBest: 'Это и есть лучшее время. {{summary}}.',
       daytimeForAll: 'У всех день',
-      daytimeCount: 'Городов, где день: {{daytimeCount}} из {{cityCount}}',
+      daytimeCount: 'Где день: {{daytimeCount}} из {{cityCount}}',
     },
     empty: {
       title: 'Который час у ваших?',
@@ -149,7 +149,7 @@ export const clocks = defineMessages({
       bestTime: 'Heure idéale',
       alreadyBest: 'C’est déjà l’heure idéale. {{summary}}.',
       daytimeForAll: 'En journée pour tous',
-      daytimeCount: 'Villes en journée : {{daytimeCount}} sur {{cityCount}}',
+      daytimeCount: 'En journée : {{daytimeCount}} sur {{cityCount}}',
     },
     empty: {
       title: 'Quelle heure est-il chez eux ?',

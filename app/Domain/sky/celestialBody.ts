@@ -49,28 +49,35 @@ const FALLBACK_TRAVEL = { start: 0.6, end: 0.85 };
 const DAYLIGHT_MINUTES = PHASE_START_MINUTES.night - PHASE_START_MINUTES.dawn;
 
 /**
- * Positions the disc in the widest column without text, else in the widest gap at its altitude,
- * else, at dawn and dusk, on the horizon below all text.
+ * Positions the disc in the widest column without text, else in the widest gap at its altitude.
+ * Failing both, it stays on the horizon at dawn and dusk, and otherwise moves beside a short line.
  */
 export function getCelestialPosition(minuteOfDay: number, layout: SkyLayout): CelestialPosition {
   const { width, height, textRects } = layout;
   const phase = getDayPhase(minuteOfDay);
+  const isTwilight = phase === 'dawn' || phase === 'dusk';
   const progress = getArcProgress(minuteOfDay, phase);
   const horizonY = height - HORIZON_INSET;
-  const y = interpolateNumber(horizonY, ZENITH_Y, getAltitude(progress, phase));
+  const arcY = interpolateNumber(horizonY, ZENITH_Y, getAltitude(progress, phase));
 
-  const adjacentRects = textRects.filter(
-    (rect) => y > rect.y - CLEARANCE && y < rect.y + rect.height + CLEARANCE,
-  );
-  const travel = findTravelInterval(textRects, width) ?? findTravelInterval(adjacentRects, width);
-  if (travel) {
-    return { x: interpolateNumber(travel.start, travel.end, progress), y, isDiscVisible: true };
+  const column = findTravelInterval(textRects, width);
+  const lineYs = isTwilight ? [] : textRects.map((rect) => rect.y + rect.height / 2);
+  for (const y of [arcY, ...lineYs.filter((lineY) => lineY >= ZENITH_Y)]) {
+    const travel = column ?? findTravelInterval(getAdjacentRects(textRects, y), width);
+    if (travel) {
+      return { x: interpolateNumber(travel.start, travel.end, progress), y, isDiscVisible: true };
+    }
   }
 
   const x = width * interpolateNumber(FALLBACK_TRAVEL.start, FALLBACK_TRAVEL.end, progress);
   const belowTextY = getTextBottom(layout) + CLEARANCE;
-  const isOnHorizon = (phase === 'dawn' || phase === 'dusk') && belowTextY <= horizonY;
-  return { x, y: isOnHorizon ? belowTextY : y, isDiscVisible: isOnHorizon };
+  const isOnHorizon = isTwilight && belowTextY <= horizonY;
+  return { x, y: isOnHorizon ? belowTextY : arcY, isDiscVisible: isOnHorizon };
+}
+
+/** Returns the `rects` that a disc at the height `y` can touch. */
+function getAdjacentRects(rects: readonly Rect[], y: number): Rect[] {
+  return rects.filter((rect) => y > rect.y - CLEARANCE && y < rect.y + rect.height + CLEARANCE);
 }
 
 /** Returns 0 at sunrise or moonrise and 1 at sunset or moonset. */

@@ -8,6 +8,7 @@ export interface Star extends Point {
 }
 
 const AREA_PER_STAR = 420;
+const MAX_STAR_COUNT = 80;
 const BRIGHT_STAR_RATIO = 0.22;
 const TEXT_CLEARANCE = 6;
 const FADE_START_HOUR = 18.5;
@@ -17,7 +18,7 @@ const FADE_END_HOUR = 21;
 export function generateStars(seed: number, { width, height, textRects }: SkyLayout): Star[] {
   const getRandom = createRandomGenerator(seed);
   const fieldHeight = height - SKYLINE_HEIGHT;
-  const starCount = Math.round((width * fieldHeight) / AREA_PER_STAR);
+  const starCount = Math.min(Math.round((width * fieldHeight) / AREA_PER_STAR), MAX_STAR_COUNT);
   return Array.from({ length: starCount }, () => ({
     x: Math.round(getRandom(4, width - 4)),
     y: Math.round(getRandom(4, fieldHeight - 2)),

@@ -37,7 +37,7 @@ export function ClocksScreen({ navigation }: TabScreenProps<'Clocks'>): ReactEle
   const isShifted = useStore(stores.timeShift, (state) => isTimeShifted(state.shift));
   const [selectedRow, setSelectedRow] = useState<SelectedRow>(null);
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  useScrollToNewCity(scrollViewRef, cities);
+  const handleContentSizeChange = useScrollToNewCity(scrollViewRef, cities);
 
   // Without cities the slider still shows while the time is shifted, because it holds Reset.
   const hasSlider = cities.length > 0 || isShifted;
@@ -49,6 +49,7 @@ export function ClocksScreen({ navigation }: TabScreenProps<'Clocks'>): ReactEle
         <Animated.ScrollView
           ref={scrollViewRef}
           scrollEventThrottle={16}
+          onContentSizeChange={handleContentSizeChange}
           onScroll={(event) => updateViewport({ scrollTop: event.nativeEvent.contentOffset.y })}
           onLayout={(event) => updateViewport({ viewportHeight: event.nativeEvent.layout.height })}
           contentContainerStyle={[styles.content, !hasSlider && styles.aboveTabBar]}

@@ -4,9 +4,10 @@ import { PhaseIcon } from '@Components/Sky/PhaseIcon';
 import { SkyPill } from '@Components/Sky/SkyPill';
 import { TimeText } from '@Components/TimeText';
 import { SPACING } from '@Constants/theme';
-import { FONT_FAMILIES } from '@Constants/typography';
+import { FONT_FAMILIES, TEXT_VARIANTS } from '@Constants/typography';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { DayPhase } from '@Domain/dayPhase';
+import { getTimeWidth } from '@Domain/sky/rowFit';
 import { useFormatter } from '@Hooks/useStores';
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
@@ -19,31 +20,32 @@ import { useSkyTextStyle } from '../hooks/useSkyTextStyle';
 const AnimatedText = Animated.createAnimatedComponent(AppText);
 const AnimatedTimeText = Animated.createAnimatedComponent(TimeText);
 
-/** The width of the widest time at font scale 1, so that no other block moves as digits change. */
-const TIME_WIDTH_24_HOUR = 104;
-const TIME_WIDTH_12_HOUR = 124;
 const NO_BREAK_SPACE = '\u00A0';
 
 interface BlockProps {
   phase: DayPhase;
+  isStacked: boolean;
   measureBlock: MeasureBlock;
 }
 
 export const NameBlock = memo(function NameBlock({
   name,
+  scale,
   countryCode,
   phase,
+  isStacked,
   measureBlock,
-}: BlockProps & { name: string; countryCode: string | null }): ReactElement {
-  const { isLargeText } = useTheme();
+}: BlockProps & { name: string; scale: number; countryCode: string | null }): ReactElement {
   const textStyle = useSkyTextStyle(phase);
+  const { fontSize, lineHeight } = TEXT_VARIANTS.city;
+  const scaledStyle = { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
   return (
     <View
-      style={[styles.name, isLargeText && styles.wrapping]}
+      style={[styles.name, isStacked && styles.wrapping]}
       onLayout={(event) => measureBlock('name', event)}
     >
       <Flag countryCode={countryCode} size={20} globeColor={textStyle.color} />
-      <AnimatedText variant="city" style={[styles.shrinking, textStyle]}>
+      <AnimatedText variant="city" style={[styles.shrinking, scale < 1 && scaledStyle, textStyle]}>
         {name}
       </AnimatedText>
     </View>
@@ -55,13 +57,14 @@ export const DetailsBlock = memo(function DetailsBlock({
   caption,
   offsetLabel,
   phase,
+  isStacked,
   measureBlock,
 }: BlockProps & { icon?: LucideIcon; caption: string; offsetLabel: string | null }): ReactElement {
-  const { iconScale, isLargeText } = useTheme();
+  const { iconScale } = useTheme();
   const textStyle = useSkyTextStyle(phase);
   return (
     <View
-      style={[styles.details, isLargeText && styles.wrapping]}
+      style={[styles.details, isStacked && styles.wrapping]}
       onLayout={(event) => measureBlock('details', event)}
     >
       {Icon && <Icon size={13 * iconScale} color={textStyle.color} />}
@@ -78,15 +81,17 @@ export const DetailsBlock = memo(function DetailsBlock({
 export const TimeBlock = memo(function TimeBlock({
   minuteOfDay,
   phase,
+  isStacked,
   measureBlock,
 }: BlockProps & { minuteOfDay: number }): ReactElement {
-  const { fontScale, isLargeText } = useTheme();
+  const { fontScale } = useTheme();
   const { uses24HourClock } = useFormatter();
   const textStyle = useSkyTextStyle(phase);
-  const minWidth = (uses24HourClock ? TIME_WIDTH_24_HOUR : TIME_WIDTH_12_HOUR) * fontScale;
+  // A constant width keeps the other blocks and the sun still while the digits change.
+  const minWidth = getTimeWidth(uses24HourClock) * fontScale;
   return (
     <View
-      style={!isLargeText && [styles.time, { minWidth }]}
+      style={!isStacked && [styles.time, { minWidth }]}
       onLayout={(event) => measureBlock('time', event)}
     >
       <AnimatedTimeText minuteOfDay={minuteOfDay} style={textStyle} />
@@ -97,20 +102,21 @@ export const TimeBlock = memo(function TimeBlock({
 export const PhaseBlock = memo(function PhaseBlock({
   dayDifference,
   phase,
+  isStacked,
   measureBlock,
 }: BlockProps & { dayDifference: number }): ReactElement {
-  const { iconScale, isLargeText } = useTheme();
+  const { iconScale } = useTheme();
   const formatter = useFormatter();
   const textStyle = useSkyTextStyle(phase);
   return (
     <View
-      style={[styles.phase, isLargeText && styles.wrapping]}
+      style={[styles.phase, isStacked && styles.wrapping]}
       onLayout={(event) => measureBlock('phase', event)}
     >
       {dayDifference !== 0 && (
         <SkyPill phase={phase} label={formatter.formatDayDifference(dayDifference)} />
       )}
-      <View style={[styles.details, isLargeText && styles.wrapping]}>
+      <View style={[styles.details, isStacked && styles.wrapping]}>
         <PhaseIcon phase={phase} color={textStyle.color} size={16 * iconScale} />
         <AnimatedText variant="secondary" weight="medium" style={textStyle}>
           {formatter.formatPhase(phase)}
@@ -126,6 +132,6 @@ const styles = StyleSheet.create({
   time: { alignItems: 'flex-end' },
   phase: { minHeight: 20, flexDirection: 'row', alignItems: 'center', columnGap: SPACING.gap },
   wrapping: { maxWidth: '100%', flexWrap: 'wrap', columnGap: SPACING.gap, rowGap: SPACING.tiny },
-  shrinking: { flexShrink: 1 },
+  shrinking: { flexShrink: 1, minWidth: 0 },
   offset: { fontFamily: FONT_FAMILIES.semibold },
 });

@@ -1,6 +1,5 @@
 import { SkyBackground } from '@Components/Sky/SkyBackground';
 import { RADIUS, SPACING } from '@Constants/theme';
-import { useTheme } from '@Contexts/ThemeContext';
 import type { ClockLocation } from '@Domain/city';
 import { getCityClock } from '@Domain/clock';
 import { ROW_MIN_HEIGHT, ROW_PADDING, STACKED_BLOCK_GAP } from '@Domain/sky/rowLayout';
@@ -9,6 +8,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 
+import { useNameScale } from '../hooks/useNameScale';
 import { useRowLabel } from '../hooks/useRowLabel';
 import { useRowLayout } from '../hooks/useRowLayout';
 import { DetailsBlock, NameBlock, PhaseBlock, TimeBlock } from './RowBlocks';
@@ -30,18 +30,26 @@ export const SkyRow = memo(function SkyRow({
   hasScenery,
   ...pressableProps
 }: SkyRowProps): ReactElement {
-  const { isLargeText } = useTheme();
   const { language, formatOffset } = useFormatter();
   const userTimeZone = useDeviceStore((state) => state.timeZone);
-  const { layout, measureBlock } = useRowLayout();
+  const name = location.names[language];
+  const nameScale = useNameScale(name);
+  const isStacked = nameScale === null;
+  const { layout, measureBlock } = useRowLayout(isStacked);
 
   const clock = getCityClock({ instant, timeZone: location.timeZone, userTimeZone });
-  const name = location.names[language];
   const caption = status?.label ?? location.countryNames[language];
   const label = useRowLabel(name, caption, clock);
 
-  const blockProps = { phase: clock.phase, measureBlock };
-  const nameBlock = <NameBlock name={name} countryCode={location.countryCode} {...blockProps} />;
+  const blockProps = { phase: clock.phase, isStacked, measureBlock };
+  const nameBlock = (
+    <NameBlock
+      name={name}
+      scale={nameScale ?? 1}
+      countryCode={location.countryCode}
+      {...blockProps}
+    />
+  );
   const timeBlock = <TimeBlock minuteOfDay={clock.minuteOfDay} {...blockProps} />;
   const phaseBlock = <PhaseBlock dayDifference={clock.dayDifference} {...blockProps} />;
   const detailsBlock = (
@@ -57,11 +65,7 @@ export const SkyRow = memo(function SkyRow({
     <Pressable
       role="button"
       aria-label={label}
-      style={({ pressed }) => [
-        styles.row,
-        isLargeText && styles.stacked,
-        pressed && styles.pressed,
-      ]}
+      style={({ pressed }) => [styles.row, isStacked && styles.stacked, pressed && styles.pressed]}
       onLayout={(event) => measureBlock('row', event)}
       {...pressableProps}
     >
@@ -70,7 +74,7 @@ export const SkyRow = memo(function SkyRow({
         location={location}
         layout={hasScenery ? layout : null}
       />
-      {isLargeText ? (
+      {isStacked ? (
         <>
           {nameBlock}
           {detailsBlock}

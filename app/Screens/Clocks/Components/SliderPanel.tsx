@@ -1,5 +1,5 @@
 import { AppText } from '@Components/AppText';
-import { SPACING, TAB_BAR_OVERHANG } from '@Constants/theme';
+import { MIN_TOUCH_SIZE, SPACING, TAB_BAR_OVERHANG } from '@Constants/theme';
 import { useServices } from '@Contexts/RuntimeContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import { findBestStep, getDaytimeRanges, type StepScore } from '@Domain/bestTime';
@@ -20,11 +20,13 @@ import { SliderScale } from './SliderScale';
 import { TimeSlider } from './TimeSlider';
 
 const PANEL_PADDING = SPACING.gutter + 2;
+/** Below this width, divided by the font scale, the caption takes a line of its own. */
+const MIN_WIDTH_FOR_INLINE_CAPTION = 310;
 
 /** The time slider with its caption, Best time and Reset. */
 export function SliderPanel(): ReactElement {
   const styles = useStyles();
-  const { screenWidth, isLargeText } = useTheme();
+  const { screenWidth, fontScale } = useTheme();
   const insets = useSafeAreaInsets();
   const { t, formatOffset, formatTime } = useFormatter();
   const { hapticFeedback } = useServices();
@@ -67,6 +69,8 @@ export function SliderPanel(): ReactElement {
   const hasSummary = isShifted || score.isDaytimeForAll;
   const width = screenWidth - insets.left - insets.right - 2 * PANEL_PADDING;
 
+  const isCaptionInline = width / fontScale >= MIN_WIDTH_FOR_INLINE_CAPTION;
+
   const caption = (
     <AppText variant="secondary" color="secondaryText" availableWidth={width / 2.5}>
       {hasSummary ? summary : time}
@@ -80,14 +84,14 @@ export function SliderPanel(): ReactElement {
           <AppText variant="cardTitle" weight="semibold" availableWidth={width / 2.5}>
             {offset}
           </AppText>
-          {!isLargeText && caption}
+          {isCaptionInline && caption}
         </View>
         <SliderButtons
           onBestTime={bestStep && moveToBestStep}
           onReset={isShifted ? resetShift : null}
         />
       </View>
-      {isLargeText && hasSummary && caption}
+      {!isCaptionInline && hasSummary && caption}
       <TimeSlider
         width={width}
         stepIndex={score.stepIndex}
@@ -114,7 +118,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.separator,
   },
-  topRow: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
+  topRow: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.tiny,
+  },
   captionBlock: {
     flex: 1,
     flexDirection: 'row',

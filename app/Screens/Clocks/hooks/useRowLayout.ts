@@ -1,4 +1,3 @@
-import { useTheme } from '@Contexts/ThemeContext';
 import type { SkyLayout } from '@Domain/sky/geometry';
 import { buildRowLayout, buildStackedRowLayout, type RowSizes } from '@Domain/sky/rowLayout';
 import { useCallback, useMemo, useRef, useState } from 'react';
@@ -13,8 +12,7 @@ interface RowMeasurement {
 }
 
 /** Locates the text of a row, so that the sky can keep the sun, stars and clouds away from it. */
-export function useRowLayout(): RowMeasurement {
-  const { isLargeText } = useTheme();
+export function useRowLayout(isStacked: boolean): RowMeasurement {
   const measuredSizesRef = useRef<Partial<RowSizes>>({});
   const [sizes, setSizes] = useState<RowSizes | null>(null);
 
@@ -30,8 +28,8 @@ export function useRowLayout(): RowMeasurement {
   }, []);
 
   const layout = useMemo(
-    () => sizes && (isLargeText ? buildStackedRowLayout(sizes) : buildRowLayout(sizes)),
-    [sizes, isLargeText],
+    () => sizes && (isStacked ? buildStackedRowLayout(sizes) : buildRowLayout(sizes)),
+    [sizes, isStacked],
   );
   return { layout, measureBlock };
 }

@@ -1,31 +1,38 @@
 import { useTheme } from '@Contexts/ThemeContext';
 import type { City } from '@Domain/city';
-import { useEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 
-/** Lets City search close and the sortable list measure the new row first. */
-const SCROLL_DELAY_MS = 400;
-
-/** Scrolls to the end of the list when one city has been appended to `cities`. */
+/**
+ * Returns an `onContentSizeChange` handler that scrolls to a city appended to `cities`. The
+ * sortable list grows only after it has measured the new row, so the scroll waits for that.
+ */
 export function useScrollToNewCity(
   scrollViewRef: AnimatedRef<Animated.ScrollView>,
   cities: City[],
-): void {
+): (width: number, height: number) => void {
   const { isReduceMotionEnabled } = useTheme();
   const cityCount = cities.length;
   const lastCityId = cities.at(-1)?.id;
   const previousListRef = useRef({ cityCount, lastCityId });
+  const contentHeightRef = useRef(0);
+  const isScrollPendingRef = useRef(false);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const previousList = previousListRef.current;
     previousListRef.current = { cityCount, lastCityId };
-    if (cityCount !== previousList.cityCount + 1 || lastCityId === previousList.lastCityId) return;
+    isScrollPendingRef.current =
+      cityCount === previousList.cityCount + 1 && lastCityId !== previousList.lastCityId;
+  }, [cityCount, lastCityId]);
 
-    const timer = setTimeout(
-      () => scrollViewRef.current?.scrollToEnd({ animated: !isReduceMotionEnabled }),
-      SCROLL_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [cityCount, lastCityId, scrollViewRef, isReduceMotionEnabled]);
+  return (_width, height) => {
+    // A hidden screen reports a height of 0.
+    if (height === 0) return;
+    if (isScrollPendingRef.current && height > contentHeightRef.current) {
+      isScrollPendingRef.current = false;
+      scrollViewRef.current?.scrollToEnd({ animated: !isReduceMotionEnabled });
+    }
+    contentHeightRef.current = height;
+  };
 }

@@ -1,0 +1,137 @@
+import type { Page } from '@playwright/test';
+
+import { getClockRow, getDisplayedCityIds } from './support/clocks';
+import { dragTouch, getCenter, swipeLeft } from './support/gestures';
+import { CITY_IDS, expect, openApp, saveCities, test } from './support/preview';
+
+const { london, paris, tokyo } = CITY_IDS;
+const LONG_PRESS_MS = 900;
+
+async function openWithThreeCities(page: Page) {
+  await openApp(page);
+  await saveCities(page, [london, paris, tokyo]);
+  await expectCityOrder(page, [london, paris, tokyo]);
+  await getClockRow(page, tokyo).click({ trial: true });
+}
+
+function expectCityOrder(page: Page, cityIds: number[]) {
+  return expect.poll(() => getDisplayedCityIds(page)).toEqual(cityIds);
+}
+
+async function dragThirdRowToTop(page: Page) {
+  const start = await getCenter(getClockRow(page, tokyo));
+  const end = await getCenter(getClockRow(page, london));
+  await dragTouch(page, start, { x: end.x, y: end.y - 30 }, LONG_PRESS_MS);
+}
+
+function failWrites(page: Page) {
+  return page.evaluate(() => {
+    window.preview.runtime.stores.userData.setState({
+      commitChanges: () => Promise.reject(new Error('disk full')),
+    });
+  });
+}
+
+test('keeps a dragged order after a restart', async ({ page }) => {
+  await openWithThreeCities(page);
+
+  await dragThirdRowToTop(page);
+  await expect
+    .poll(() =>
+      page.evaluate(() => window.preview.runtime.stores.city.getState().visibleCities[0].id),
+    )
+    .toBe(tokyo);
+  await openApp(page);
+
+  await expectCityOrder(page, [tokyo, london, paris]);
+});
+
+test('reverts a drag that cannot be saved', async ({ page }) => {
+  await openWithThreeCities(page);
+  await failWrites(page);
+
+  await dragThirdRowToTop(page);
+
+  await expect(page.getByText('Couldn’t save that')).toBeVisible();
+  await expectCityOrder(page, [london, paris, tokyo]);
+});
+
+test('deletes a row on a swipe and restores its position on Undo', async ({ page }) => {
+  await openWithThreeCities(page);
+
+  await swipeLeft(getClockRow(page, paris));
+  await expect(page.getByText('Paris removed')).toBeVisible();
+  await expectCityOrder(page, [london, tokyo]);
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  await expectCityOrder(page, [london, paris, tokyo]);
+});
+
+test('slides a row back when its deletion cannot be saved', async ({ page }) => {
+  await openWithThreeCities(page);
+  await failWrites(page);
+
+  await swipeLeft(getClockRow(page, paris));
+
+  await expect(page.getByText('Couldn’t save that')).toBeVisible();
+  await expect(getClockRow(page, paris)).toBeInViewport({ ratio: 0.99 });
+});
+
+test('does not delete the location row on a swipe', async ({ page }) => {
+  await openWithThreeCities(page);
+
+  await swipeLeft(getClockRow(page, 'location'));
+
+  await expect(getClockRow(page, 'location')).toBeInViewport({ ratio: 1 });
+});
+
+test('opens the City sheet on a tap', async ({ page }) => {
+  await openWithThreeCities(page);
+
+  await getClockRow(page, paris).tap();
+
+  await expect(page.getByRole('dialog').getByRole('heading', { name: 'Paris' })).toBeVisible();
+});
+
+test('opens no sheet after a drag', async ({ page }) => {
+  await openWithThreeCities(page);
+
+  await dragThirdRowToTop(page);
+
+  await expectCityOrder(page, [tokyo, london, paris]);
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('opens no sheet after a short swipe with a mouse', async ({ page }) => {
+  await openWithThreeCities(page);
+  const { x, y } = await getCenter(getClockRow(page, paris));
+
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x - 30, y, { steps: 3 });
+  await page.mouse.up();
+
+  await expect(getClockRow(page, paris)).toBeInViewport({ ratio: 0.99 });
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('scrolls the list on a vertical swipe without reordering', async ({ page }) => {
+  await openApp(page, { scenario: 'demo' });
+  await expect.poll(() => getDisplayedCityIds(page)).toHaveLength(5);
+  const cityIds = await getDisplayedCityIds(page);
+
+  await dragTouch(page, { x: 200, y: 560 }, { x: 200, y: 200 });
+
+  await expect(getClockRow(page, CITY_IDS.saoPaulo)).toBeInViewport({ ratio: 0.99 });
+  await expectCityOrder(page, cityIds);
+});
+
+test('scrolls to a city that was added from search', async ({ page }) => {
+  await openApp(page, { scenario: 'demo' });
+  await page.getByTestId('add-button').click();
+  await page.getByTestId('city-search-input').fill('paris');
+
+  await page.getByTestId(`city-result-${paris}`).click();
+
+  await expect(getClockRow(page, paris)).toBeInViewport({ ratio: 0.99 });
+});
