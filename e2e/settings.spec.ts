@@ -162,7 +162,7 @@ test.describe('access', () => {
     await openSettings(page, { location: 'unknown', notifications: 'unknown' });
 
     for (const name of ['Location', 'Notifications']) {
-      await page.getByRole('button', { name: `${name}, Allow`, exact: true }).click();
+      await page.getByRole('button', { name: `${name}, Tap to allow` }).click();
       await expect(page.getByRole('button', { name: `${name}, Allowed` })).toBeVisible();
     }
   });

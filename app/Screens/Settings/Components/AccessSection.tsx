@@ -56,6 +56,7 @@ function PermissionRow(props: PermissionRowProps): ReactElement {
   const { deviceEnvironment } = useServices();
   const { attemptOpen } = useToast();
   const canPrompt = permission === 'unknown';
+  const statusLabel = t(`settings.access.${permission}`);
 
   async function changePermission(): Promise<void> {
     await (canPrompt ? requestPermission() : deviceEnvironment.openSystemSettings());
@@ -65,7 +66,8 @@ function PermissionRow(props: PermissionRowProps): ReactElement {
     <ListRow
       icon={icon}
       title={title}
-      value={t(`settings.access.${permission}`)}
+      value={canPrompt ? undefined : statusLabel}
+      description={canPrompt ? statusLabel : undefined}
       trailingIcon={canPrompt ? ChevronRight : ArrowUpRight}
       accessibilityHint={canPrompt ? undefined : t('settings.access.openSettingsHint')}
       onPress={() => void attemptOpen(changePermission)}
