@@ -1,10 +1,10 @@
 import { createHapticFeedback } from '@Adapters/hapticFeedback';
 import { createIdGenerator } from '@Adapters/idGenerator';
-import { createSoundPlayer } from '@Adapters/soundPlayer';
 import type { Services } from '@Services/Services';
 
 import { FakeScheduler } from '../test/FakeScheduler';
 import { BrowserFileSharer } from './BrowserFileSharer';
+import { createBrowserSoundPlayer } from './browserSoundPlayer';
 import { createBrowserDatabases, createBrowserStorage } from './browserStorage';
 import { FakeCalendarWriter } from './FakeCalendarWriter';
 import { FakeDeviceEnvironment } from './FakeDeviceEnvironment';
@@ -49,7 +49,7 @@ export function createPreviewServices(options: PreviewOptions): PreviewServices 
     pushGateway: new FakePushGateway(),
     calendarWriter: new FakeCalendarWriter(options.calendar),
     fileSharer: new BrowserFileSharer(),
-    soundPlayer: createSoundPlayer(),
+    soundPlayer: createBrowserSoundPlayer(),
     hapticFeedback: createHapticFeedback(),
     idGenerator: createIdGenerator(),
     quickActionMenu: new FakeQuickActionMenu(),

@@ -1,6 +1,6 @@
 import { useTheme } from '@Contexts/ThemeContext';
 import { Portal } from '@gorhom/portal';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useId, useState } from 'react';
 
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
@@ -11,6 +11,8 @@ import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 export function Sheet(props: SheetPanelProps): ReactElement | null {
   const { isVisible, title, children } = props;
   const { transitionDurationMs } = useTheme();
+  // The portal host renders the panels of all sheets as siblings, so keys must be unique.
+  const sheetId = useId();
   const [presentation, setPresentation] = useState({ key: 0, isVisible: false, isMounted: false });
   // The closing animation keeps the last visible content, so the caller can clear its data at once.
   const [content, setContent] = useState({ title, children });
@@ -35,7 +37,7 @@ export function Sheet(props: SheetPanelProps): ReactElement | null {
   if (!presentation.isMounted) return null;
   return (
     <Portal>
-      <SheetPanel key={presentation.key} {...props} {...content} />
+      <SheetPanel key={`${sheetId}-${presentation.key}`} {...props} {...content} />
     </Portal>
   );
 }
