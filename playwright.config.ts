@@ -13,6 +13,10 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
+  projects: [
+    { name: 'e2e' },
+    { name: 'screenshots', testMatch: '*.capture.ts', use: { deviceScaleFactor: 2 } },
+  ],
   use: {
     ...PHONE_CONTEXT_OPTIONS,
     baseURL: PREVIEW_URL ?? `http://localhost:${PORT}`,
