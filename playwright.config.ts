@@ -26,7 +26,7 @@ export default defineConfig({
   webServer: PREVIEW_URL
     ? undefined
     : {
-        command: `npm run build:preview && npx expo serve dev --port ${PORT}`,
+        command: `npm run build:preview && npx expo serve dev/dist --port ${PORT}`,
         port: PORT,
         timeout: 600_000,
       },
