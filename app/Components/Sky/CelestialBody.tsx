@@ -29,7 +29,7 @@ export const CelestialBody = memo(function CelestialBody({
   const { discColor, glowColor, glowOpacity } = SKY_PALETTE[phase];
   const centerOpacity = glowOpacity * (isDiscVisible ? 1 : DIMMED_GLOW_OPACITY);
   return (
-    <Svg width={SIZE} height={SIZE} viewBox={VIEW_BOX}>
+    <Svg width={SIZE} height={SIZE} viewBox={VIEW_BOX} aria-hidden>
       <Defs>
         <RadialGradient id={gradientId}>
           {GLOW_STOPS.map(({ distance, opacity }) => (

@@ -1,13 +1,18 @@
-import { useTheme } from '@Contexts/ThemeContext';
 import type { ClockLocation } from '@Domain/city';
 import { getDayPhase } from '@Domain/dayPhase';
+import { MINUTES_PER_HOUR } from '@Domain/duration';
+import { getCelestialPosition, GLOW_RADIUS } from '@Domain/sky/celestialBody';
 import type { SkyLayout } from '@Domain/sky/geometry';
 import { generateSkyline } from '@Domain/sky/skyline';
+import { getStarOpacity } from '@Domain/sky/stars';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SkyScene } from './SkyScene';
-import { useOutgoingMinute } from './useOutgoingMinute';
+import { CelestialBody } from './CelestialBody';
+import { CloudLayer } from './CloudLayer';
+import { SkyGradient } from './SkyGradient';
+import { SkylineLayer } from './SkylineLayer';
+import { StarLayer } from './StarLayer';
 
 interface SkyBackgroundProps {
   minuteOfDay: number;
@@ -16,38 +21,56 @@ interface SkyBackgroundProps {
   layout: SkyLayout | null;
 }
 
-/** Fills its parent with the sky of `location`, and crossfades when the phase changes. */
+/** Fills its parent, which must clip its children, with the sky of `location`. */
 export function SkyBackground({ minuteOfDay, location, layout }: SkyBackgroundProps): ReactElement {
-  const { isReduceMotionEnabled } = useTheme();
-  const outgoingMinute = useOutgoingMinute(minuteOfDay, layout !== null && !isReduceMotionEnabled);
-
-  const seed = location.id ?? 0;
-  const width = layout?.width;
-  const skyline = useMemo(
-    () => (width === undefined ? null : generateSkyline(seed, location.population, width)),
-    [seed, location.population, width],
-  );
-  const scenery = useMemo(
-    () => layout && skyline && { seed, layout, skyline },
-    [seed, layout, skyline],
-  );
-
-  // The phase is the key, so the outgoing scene stays mounted while it fades above the new one.
-  const sceneMinutes = outgoingMinute === null ? [minuteOfDay] : [minuteOfDay, outgoingMinute];
   return (
-    <View aria-hidden style={styles.background}>
-      {sceneMinutes.map((sceneMinute) => (
-        <SkyScene
-          key={getDayPhase(sceneMinute)}
-          minuteOfDay={sceneMinute}
-          scenery={scenery}
-          isFadingOut={sceneMinute === outgoingMinute}
-        />
-      ))}
-    </View>
+    <>
+      <SkyGradient minuteOfDay={minuteOfDay} layout={layout} />
+      {layout && <Scenery minuteOfDay={minuteOfDay} location={location} layout={layout} />}
+    </>
+  );
+}
+
+/** Views move and fade the memoized Svg layers, because any prop change rasterizes a whole Svg. */
+function Scenery({
+  minuteOfDay,
+  location,
+  layout,
+}: SkyBackgroundProps & { layout: SkyLayout }): ReactElement {
+  const seed = location.id ?? 0;
+  const skyline = useMemo(
+    () => generateSkyline(seed, location.population, layout.width),
+    [seed, location.population, layout.width],
+  );
+  const phase = getDayPhase(minuteOfDay);
+  const starOpacity = getStarOpacity(minuteOfDay);
+  const { x, y, isDiscVisible } = getCelestialPosition(minuteOfDay, layout);
+  return (
+    <>
+      {starOpacity > 0 && (
+        <View style={[styles.stars, { opacity: starOpacity }]}>
+          <StarLayer seed={seed} layout={layout} />
+        </View>
+      )}
+      <View style={[styles.celestialBody, { transform: [{ translateX: x }, { translateY: y }] }]}>
+        <CelestialBody phase={phase} isDiscVisible={isDiscVisible} />
+      </View>
+      {(phase === 'dawn' || phase === 'day') && <CloudLayer seed={seed} layout={layout} />}
+      <SkylineLayer
+        skyline={skyline}
+        width={layout.width}
+        hour={Math.floor(minuteOfDay / MINUTES_PER_HOUR)}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  background: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
+  stars: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
+  celestialBody: {
+    position: 'absolute',
+    left: -GLOW_RADIUS,
+    top: -GLOW_RADIUS,
+    pointerEvents: 'none',
+  },
 });

@@ -22,7 +22,7 @@ export const SkylineLayer = memo(function SkylineLayer({
   const { farColor, nearColor } = getSkylineColors(minuteOfDay);
   const windowPath = skyline.windowPaths[getWindowLighting(minuteOfDay)];
   return (
-    <Svg width={width} height={SKYLINE_HEIGHT} style={styles.skyline}>
+    <Svg width={width} height={SKYLINE_HEIGHT} style={styles.skyline} aria-hidden>
       <Path d={skyline.farPath} fill={farColor} />
       <Path d={skyline.nearPath} fill={nearColor} />
       {windowPath !== '' && <Path d={windowPath} fill={WINDOW_COLOR} />}
@@ -31,5 +31,5 @@ export const SkylineLayer = memo(function SkylineLayer({
 });
 
 const styles = StyleSheet.create({
-  skyline: { position: 'absolute', left: 0, bottom: 0 },
+  skyline: { position: 'absolute', left: 0, bottom: 0, pointerEvents: 'none' },
 });

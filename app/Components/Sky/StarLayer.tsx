@@ -17,7 +17,7 @@ export const StarLayer = memo(function StarLayer({ seed, layout }: StarLayerProp
     .map((star) => (star.isBright ? buildCirclePath(star, 0.9) : ''))
     .join('');
   return (
-    <Svg width={layout.width} height={layout.height - SKYLINE_HEIGHT}>
+    <Svg width={layout.width} height={layout.height - SKYLINE_HEIGHT} aria-hidden>
       <Path d={faintPath} fill={STAR_COLOR} fillOpacity={0.45} />
       <Path d={brightPath} fill={STAR_COLOR} fillOpacity={0.75} />
     </Svg>

@@ -71,7 +71,7 @@ export function getCelestialPosition(minuteOfDay: number, layout: SkyLayout): Ce
 
   const x = width * interpolateNumber(FALLBACK_TRAVEL.start, FALLBACK_TRAVEL.end, progress);
   const belowTextY = getTextBottom(layout) + CLEARANCE;
-  const isOnHorizon = isTwilight && belowTextY <= horizonY;
+  const isOnHorizon = isTwilight && belowTextY <= height - DISC_RADIUS / 2;
   return { x, y: isOnHorizon ? belowTextY : arcY, isDiscVisible: isOnHorizon };
 }
 

@@ -22,14 +22,11 @@ export function interpolateNumber(start: number, end: number, ratio: number): nu
 
 /** Returns the distance from `point` to the nearest of `rects`: 0 inside one, Infinity for none. */
 export function getDistanceToRects(point: Point, rects: readonly Rect[]): number {
-  return Math.min(
-    ...rects.map(({ x, y, width, height }) =>
-      Math.hypot(
-        Math.max(x - point.x, 0, point.x - x - width),
-        Math.max(y - point.y, 0, point.y - y - height),
-      ),
-    ),
-  );
+  return rects.reduce((minDistance, { x, y, width, height }) => {
+    const deltaX = Math.max(x - point.x, 0, point.x - x - width);
+    const deltaY = Math.max(y - point.y, 0, point.y - y - height);
+    return Math.min(minDistance, Math.hypot(deltaX, deltaY));
+  }, Infinity);
 }
 
 export function getTextBottom({ textRects }: SkyLayout): number {

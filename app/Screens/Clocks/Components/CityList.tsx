@@ -14,6 +14,7 @@ import { View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, {
+  type ActiveItemDroppedParams,
   type DragStartParams,
   type SortableGridDragEndParams,
   type SortableGridRenderItem,
@@ -45,10 +46,11 @@ export const CityList = memo(function CityList({
   const isFirstRender = useDeferredValue(false, true);
   // The grid keeps its own order, so only a new key reverts a move that was not saved.
   const [failedMoveCount, setFailedMoveCount] = useState(0);
+  const [draggedCityId, setDraggedCityId] = useState<number | null>(null);
 
   useLayoutEffect(() => {
-    updateViewport({ cityIds: cities.map((city) => city.id) });
-  }, [updateViewport, cities]);
+    updateViewport({ cityIds: cities.map((city) => city.id), draggedCityId });
+  }, [updateViewport, cities, draggedCityId]);
 
   const renderCity = useCallback<SortableGridRenderItem<City>>(
     ({ item }) => <CityRow city={item} cityActions={cityActions} onOpen={onOpen} />,
@@ -57,7 +59,11 @@ export const CityList = memo(function CityList({
 
   function handleDragStart({ key }: DragStartParams): void {
     hapticFeedback.playImpact();
-    updateViewport({ draggedCityId: Number(key) });
+    setDraggedCityId(Number(key));
+  }
+
+  function handleDrop({ key }: ActiveItemDroppedParams): void {
+    setDraggedCityId((cityId) => (cityId === Number(key) ? null : cityId));
   }
 
   async function handleDragEnd({
@@ -67,8 +73,9 @@ export const CityList = memo(function CityList({
   }: SortableGridDragEndParams<City>): Promise<void> {
     const hasFailed =
       fromIndex !== toIndex && !(await cityActions.moveCity(data[toIndex]!, toIndex));
-    if (hasFailed) setFailedMoveCount((count) => count + 1);
-    updateViewport({ draggedCityId: null });
+    if (!hasFailed) return;
+    setFailedMoveCount((count) => count + 1);
+    setDraggedCityId(null);
   }
 
   return (
@@ -80,6 +87,8 @@ export const CityList = memo(function CityList({
         renderItem={renderCity}
         rowGap={SPACING.gap}
         scrollableRef={scrollViewRef}
+        // While enabled, auto-scroll runs a callback on every frame, even without a drag.
+        autoScrollEnabled={draggedCityId !== null}
         overDrag="vertical"
         enableActiveItemSnap={false}
         activeItemScale={1.04}
@@ -92,6 +101,7 @@ export const CityList = memo(function CityList({
         onDragStart={handleDragStart}
         onOrderChange={() => hapticFeedback.playSelection()}
         onDragEnd={handleDragEnd}
+        onActiveItemDropped={handleDrop}
       />
     </View>
   );

@@ -2,11 +2,11 @@ import { AppText } from '@Components/AppText';
 import { ScreenHeader } from '@Components/ScreenHeader';
 import { RADIUS, SPACING } from '@Constants/theme';
 import { getShiftedInstant, isTimeShifted, type TimeShift } from '@Domain/timeShift';
-import { getWallTime, type WallTime } from '@Domain/wallTime';
+import { getWallTime } from '@Domain/wallTime';
 import { createThemedStyles } from '@Hooks/createThemedStyles';
 import { useDeviceStore, useFormatter } from '@Hooks/useStores';
 import { capitalizeText, type Formatter } from '@Locales/formatter';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { useTimeShiftStore } from '../ClocksContext';
@@ -23,28 +23,37 @@ function DateLine(): ReactElement {
   const now = useDeviceStore((state) => state.now);
   const userTimeZone = useDeviceStore((state) => state.timeZone);
   const shift = useTimeShiftStore((state) => state.shift);
-  const wallTime = getWallTime(getShiftedInstant(shift, now), userTimeZone);
+  const isShifted = isTimeShifted(shift);
+  const { epochDay, minuteOfDay } = getWallTime(getShiftedInstant(shift, now), userTimeZone);
+  const date = useMemo(
+    () => formatter.formatDate(epochDay, isShifted ? 'short' : 'full'),
+    [formatter, epochDay, isShifted],
+  );
 
-  if (!isTimeShifted(shift)) {
+  if (!isShifted) {
     return (
       <AppText variant="secondary" color="secondaryText" style={styles.date}>
-        {capitalizeText(formatter.formatDate(wallTime.epochDay, 'full'))}
+        {capitalizeText(date)}
       </AppText>
     );
   }
   return (
     <View style={styles.notice}>
       <AppText variant="secondary" weight="medium" color="onAccent">
-        {formatShiftNotice(shift, wallTime, formatter)}
+        {formatShiftNotice(shift, date, minuteOfDay, formatter)}
       </AppText>
     </View>
   );
 }
 
-function formatShiftNotice(shift: TimeShift, wallTime: WallTime, formatter: Formatter): string {
-  const date = formatter.formatDate(wallTime.epochDay, 'short');
+function formatShiftNotice(
+  shift: TimeShift,
+  date: string,
+  minuteOfDay: number,
+  formatter: Formatter,
+): string {
   if (shift.baseInstant !== null) {
-    const time = formatter.formatTime(wallTime.minuteOfDay);
+    const time = formatter.formatTime(minuteOfDay);
     return formatter.t('clocks.header.fixed', { date, time });
   }
   const duration = formatter.formatDuration(Math.abs(shift.offsetMinutes));

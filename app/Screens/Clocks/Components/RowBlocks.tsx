@@ -2,7 +2,6 @@ import { AppText } from '@Components/AppText';
 import { Flag } from '@Components/Flag';
 import { PhaseIcon } from '@Components/Sky/PhaseIcon';
 import { SkyPill } from '@Components/Sky/SkyPill';
-import { TimeText } from '@Components/TimeText';
 import { SPACING } from '@Constants/theme';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '@Constants/typography';
 import { useTheme } from '@Contexts/ThemeContext';
@@ -10,15 +9,15 @@ import type { DayPhase } from '@Domain/dayPhase';
 import { getTimeWidth } from '@Domain/sky/rowFit';
 import { useFormatter } from '@Hooks/useStores';
 import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import type { MeasureBlock } from '../hooks/useRowLayout';
 import { useSkyTextStyle } from '../hooks/useSkyTextStyle';
+import { RowTime } from './RowTime';
 
 const AnimatedText = Animated.createAnimatedComponent(AppText);
-const AnimatedTimeText = Animated.createAnimatedComponent(TimeText);
 
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -28,7 +27,7 @@ interface BlockProps {
   measureBlock: MeasureBlock;
 }
 
-export const NameBlock = memo(function NameBlock({
+export function NameBlock({
   name,
   scale,
   countryCode,
@@ -50,9 +49,9 @@ export const NameBlock = memo(function NameBlock({
       </AnimatedText>
     </View>
   );
-});
+}
 
-export const DetailsBlock = memo(function DetailsBlock({
+export function DetailsBlock({
   icon: Icon,
   caption,
   offsetLabel,
@@ -76,14 +75,9 @@ export const DetailsBlock = memo(function DetailsBlock({
       </AnimatedText>
     </View>
   );
-});
+}
 
-export const TimeBlock = memo(function TimeBlock({
-  minuteOfDay,
-  phase,
-  isStacked,
-  measureBlock,
-}: BlockProps & { minuteOfDay: number }): ReactElement {
+export function TimeBlock({ phase, isStacked, measureBlock }: BlockProps): ReactElement {
   const { fontScale } = useTheme();
   const { uses24HourClock } = useFormatter();
   const textStyle = useSkyTextStyle(phase);
@@ -94,12 +88,12 @@ export const TimeBlock = memo(function TimeBlock({
       style={!isStacked && [styles.time, { minWidth }]}
       onLayout={(event) => measureBlock('time', event)}
     >
-      <AnimatedTimeText minuteOfDay={minuteOfDay} style={textStyle} />
+      <RowTime style={textStyle} />
     </View>
   );
-});
+}
 
-export const PhaseBlock = memo(function PhaseBlock({
+export function PhaseBlock({
   dayDifference,
   phase,
   isStacked,
@@ -124,7 +118,7 @@ export const PhaseBlock = memo(function PhaseBlock({
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   name: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', columnGap: SPACING.gap },

@@ -1,17 +1,18 @@
 import { SkyBackground } from '@Components/Sky/SkyBackground';
-import { RADIUS, SPACING } from '@Constants/theme';
+import { RADIUS } from '@Constants/theme';
 import type { ClockLocation } from '@Domain/city';
 import { getCityClock } from '@Domain/clock';
 import { ROW_MIN_HEIGHT, ROW_PADDING, STACKED_BLOCK_GAP } from '@Domain/sky/rowLayout';
 import { useDeviceStore, useFormatter } from '@Hooks/useStores';
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
-import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
+import { Pressable, type PressableProps, StyleSheet } from 'react-native';
 
 import { useNameScale } from '../hooks/useNameScale';
 import { useRowLabel } from '../hooks/useRowLabel';
 import { useRowLayout } from '../hooks/useRowLayout';
-import { DetailsBlock, NameBlock, PhaseBlock, TimeBlock } from './RowBlocks';
+import { RowText } from './RowText';
+import { RowMinuteContext } from './RowTime';
 
 interface SkyRowProps extends Omit<PressableProps, 'children' | 'style' | 'onLayout'> {
   location: ClockLocation;
@@ -41,26 +42,6 @@ export const SkyRow = memo(function SkyRow({
   const caption = status?.label ?? location.countryNames[language];
   const label = useRowLabel(name, caption, clock);
 
-  const blockProps = { phase: clock.phase, isStacked, measureBlock };
-  const nameBlock = (
-    <NameBlock
-      name={name}
-      scale={nameScale ?? 1}
-      countryCode={location.countryCode}
-      {...blockProps}
-    />
-  );
-  const timeBlock = <TimeBlock minuteOfDay={clock.minuteOfDay} {...blockProps} />;
-  const phaseBlock = <PhaseBlock dayDifference={clock.dayDifference} {...blockProps} />;
-  const detailsBlock = (
-    <DetailsBlock
-      icon={status?.icon}
-      caption={caption}
-      offsetLabel={status ? null : formatOffset(clock.offsetDifferenceMinutes)}
-      {...blockProps}
-    />
-  );
-
   return (
     <Pressable
       role="button"
@@ -74,25 +55,19 @@ export const SkyRow = memo(function SkyRow({
         location={location}
         layout={hasScenery ? layout : null}
       />
-      {isStacked ? (
-        <>
-          {nameBlock}
-          {detailsBlock}
-          {timeBlock}
-          {phaseBlock}
-        </>
-      ) : (
-        <>
-          <View style={styles.line}>
-            {nameBlock}
-            {timeBlock}
-          </View>
-          <View style={styles.line}>
-            {detailsBlock}
-            {phaseBlock}
-          </View>
-        </>
-      )}
+      <RowMinuteContext value={clock.minuteOfDay}>
+        <RowText
+          name={name}
+          nameScale={nameScale}
+          countryCode={location.countryCode}
+          captionIcon={status?.icon}
+          caption={caption}
+          offsetLabel={status ? null : formatOffset(clock.offsetDifferenceMinutes)}
+          dayDifference={clock.dayDifference}
+          phase={clock.phase}
+          measureBlock={measureBlock}
+        />
+      </RowMinuteContext>
     </Pressable>
   );
 });
@@ -109,10 +84,4 @@ const styles = StyleSheet.create({
   },
   stacked: { alignItems: 'flex-start', gap: STACKED_BLOCK_GAP },
   pressed: { transform: [{ scale: 0.98 }] },
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.gap,
-  },
 });

@@ -1,20 +1,18 @@
 import { getShiftedInstant } from '@Domain/timeShift';
 import { useDeviceStore } from '@Hooks/useStores';
-import { useDeferredValue } from 'react';
+import { useEffect, useState } from 'react';
 
-import { useTimeShiftStore } from '../ClocksContext';
+import { useClocksStores, useTimeShiftStore } from '../ClocksContext';
 
 /**
- * Returns the instant that the screen displays. While `isVisible` is false it skips slider steps,
- * and catches up in an interruptible render once the slider has settled.
+ * Returns the instant that the screen displays. While `isVisible` is false it skips slider steps
+ * and catches up once the slider has settled.
  */
 export function useDisplayedInstant(isVisible: boolean): number {
+  const { timeShift } = useClocksStores();
   const now = useDeviceStore((state) => state.now);
-  const liveInstant = useTimeShiftStore(({ shift }) =>
-    isVisible ? getShiftedInstant(shift, now) : null,
-  );
-  const settledInstant = useDeferredValue(
-    useTimeShiftStore(({ settledShift }) => getShiftedInstant(settledShift, now)),
-  );
-  return liveInstant ?? settledInstant;
+  const liveShift = useTimeShiftStore((state) => (isVisible ? state.shift : null));
+  const [settledShift, setSettledShift] = useState(timeShift.getState().shift);
+  useEffect(() => timeShift.getState().onSettle(setSettledShift), [timeShift]);
+  return getShiftedInstant(liveShift ?? settledShift, now);
 }

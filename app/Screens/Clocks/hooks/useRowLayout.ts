@@ -11,13 +11,16 @@ interface RowMeasurement {
   measureBlock: MeasureBlock;
 }
 
+const PHASE_WIDTH_STEP = 32;
+
 /** Locates the text of a row, so that the sky can keep the sun, stars and clouds away from it. */
 export function useRowLayout(isStacked: boolean): RowMeasurement {
   const measuredSizesRef = useRef<Partial<RowSizes>>({});
   const [sizes, setSizes] = useState<RowSizes | null>(null);
 
   const measureBlock = useCallback<MeasureBlock>((blockName, event) => {
-    const { width, height } = event.nativeEvent.layout;
+    const { width: exactWidth, height } = event.nativeEvent.layout;
+    const width = blockName === 'phase' ? roundUpPhaseWidth(exactWidth) : exactWidth;
     const previousSize = measuredSizesRef.current[blockName];
     // A hidden screen reports a height of 0.
     if (height === 0 || (previousSize?.width === width && previousSize.height === height)) return;
@@ -32,4 +35,9 @@ export function useRowLayout(isStacked: boolean): RowMeasurement {
     [sizes, isStacked],
   );
   return { layout, measureBlock };
+}
+
+/** Gives most phase names one width, so that a phase change neither moves nor redraws the sky. */
+function roundUpPhaseWidth(width: number): number {
+  return Math.ceil(width / PHASE_WIDTH_STEP) * PHASE_WIDTH_STEP;
 }
