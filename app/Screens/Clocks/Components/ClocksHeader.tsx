@@ -2,10 +2,10 @@ import { AppText } from '@Components/AppText';
 import { ScreenHeader } from '@Components/ScreenHeader';
 import { RADIUS, SPACING } from '@Constants/theme';
 import { getShiftedInstant, isTimeShifted, type TimeShift } from '@Domain/timeShift';
-import { getWallTime } from '@Domain/wallTime';
+import { getWallTime, type WallTime } from '@Domain/wallTime';
 import { createThemedStyles } from '@Hooks/createThemedStyles';
 import { useDeviceStore, useFormatter } from '@Hooks/useStores';
-import { capitalizeText, type Formatter } from '@Locales/formatter';
+import { capitalizeText } from '@Locales/formatter';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
@@ -19,46 +19,39 @@ export function ClocksHeader(): ReactElement {
 /** Today's date, or a filled notice while the rows show another time than the present. */
 function DateLine(): ReactElement {
   const styles = useStyles();
-  const formatter = useFormatter();
+  const { formatDate } = useFormatter();
   const now = useDeviceStore((state) => state.now);
   const userTimeZone = useDeviceStore((state) => state.timeZone);
   const shift = useTimeShiftStore((state) => state.shift);
-  const isShifted = isTimeShifted(shift);
-  const { epochDay, minuteOfDay } = getWallTime(getShiftedInstant(shift, now), userTimeZone);
-  const date = useMemo(
-    () => formatter.formatDate(epochDay, isShifted ? 'short' : 'full'),
-    [formatter, epochDay, isShifted],
-  );
+  const wallTime = getWallTime(getShiftedInstant(shift, now), userTimeZone);
 
-  if (!isShifted) {
-    return (
-      <AppText variant="secondary" color="secondaryText" style={styles.date}>
-        {capitalizeText(date)}
-      </AppText>
-    );
-  }
+  if (isTimeShifted(shift)) return <ShiftNotice {...shift} {...wallTime} />;
   return (
-    <View style={styles.notice}>
-      <AppText variant="secondary" weight="medium" color="onAccent">
-        {formatShiftNotice(shift, date, minuteOfDay, formatter)}
-      </AppText>
-    </View>
+    <AppText variant="secondary" color="secondaryText" style={styles.date}>
+      {capitalizeText(formatDate(wallTime.epochDay, 'full'))}
+    </AppText>
   );
 }
 
-function formatShiftNotice(
-  shift: TimeShift,
-  date: string,
-  minuteOfDay: number,
-  formatter: Formatter,
-): string {
-  if (shift.baseInstant !== null) {
-    const time = formatter.formatTime(minuteOfDay);
-    return formatter.t('clocks.header.fixed', { date, time });
-  }
-  const duration = formatter.formatDuration(Math.abs(shift.offsetMinutes));
-  const key = shift.offsetMinutes > 0 ? 'clocks.header.ahead' : 'clocks.header.behind';
-  return formatter.t(key, { duration, date });
+function ShiftNotice({
+  baseInstant,
+  offsetMinutes,
+  epochDay,
+  minuteOfDay,
+}: TimeShift & WallTime): ReactElement {
+  const styles = useStyles();
+  const { t, formatDate, formatDuration, formatTime } = useFormatter();
+  const date = useMemo(() => formatDate(epochDay, 'short'), [formatDate, epochDay]);
+  const relativeKey = offsetMinutes > 0 ? 'clocks.header.ahead' : 'clocks.header.behind';
+  return (
+    <View style={styles.notice}>
+      <AppText variant="secondary" weight="medium" color="onAccent">
+        {baseInstant === null
+          ? t(relativeKey, { date, duration: formatDuration(Math.abs(offsetMinutes)) })
+          : t('clocks.header.fixed', { date, time: formatTime(minuteOfDay) })}
+      </AppText>
+    </View>
+  );
 }
 
 // Both lines have the same height, so the list does not move when the slider does.
