@@ -3,6 +3,8 @@ const MAX_FONT_SIZE = 52;
 const DISPLAY_TEXT_MAX_SCALE = 1.8;
 /** Fitting never reduces the scale below this value; a longer word wraps instead. */
 const MIN_FITTED_SCALE = 1.3;
+/** A longer run of characters, such as a URL, wraps and does not reduce the scale. */
+const MAX_WORD_LENGTH = 20;
 const AVERAGE_GLYPH_WIDTH_EM = 0.62;
 
 export interface TextScaleInput {
@@ -23,7 +25,11 @@ export function getTextScale({
   availableWidth,
 }: TextScaleInput): number {
   const sizeLimit = Math.max(MAX_FONT_SIZE / fontSize, DISPLAY_TEXT_MAX_SCALE);
-  const longestWordLength = Math.max(...text.split(/[ \n]/).map((word) => word.length));
+  const wordLengths = text.split(/[ \n]/).map((word) => word.length);
+  const longestWordLength = Math.max(
+    1,
+    ...wordLengths.filter((length) => length <= MAX_WORD_LENGTH),
+  );
   const widthLimit = availableWidth / (longestWordLength * AVERAGE_GLYPH_WIDTH_EM * fontSize);
   return Math.min(fontScale, sizeLimit, Math.max(widthLimit, MIN_FITTED_SCALE));
 }

@@ -52,7 +52,9 @@ export const REMINDER_STATES: ScreenState[] = [
     name: 'confirmation',
     parameters: DEMO,
     async openState(page) {
-      await openEditor(page, /^Time zone/, /^Tokyo/, 'Save');
+      await openEditor(page, /^Time zone/);
+      await page.getByRole('radio', { name: 'Tokyo' }).click();
+      await pressButton(page, 'Save');
       await page.getByRole('timer').waitFor();
     },
   },

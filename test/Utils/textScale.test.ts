@@ -15,7 +15,11 @@ describe('getTextScale', () => {
     expect(getTextScale({ ...BODY_TEXT, text: 'Уведомления' })).toBeCloseTo(2.35, 1);
   });
 
-  it('keeps an unbroken long text enlarged', () => {
-    expect(getTextScale({ ...BODY_TEXT, text: 'x'.repeat(80) })).toBe(1.3);
+  it('keeps text enlarged in a narrow column', () => {
+    expect(getTextScale({ ...BODY_TEXT, availableWidth: 20 })).toBe(1.3);
+  });
+
+  it('scales a paragraph with a URL fully', () => {
+    expect(getTextScale({ ...BODY_TEXT, text: 'See https://www.geonames.org' })).toBe(3.1);
   });
 });
