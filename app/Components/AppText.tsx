@@ -11,6 +11,9 @@ import { getTextScale } from '@Utils/textScale';
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
+/** Large text needs proportionally less leading. */
+const LARGE_TEXT_LINE_HEIGHT_EM = 1.25;
+
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   /** A theme token. For a colour outside the theme, set `style.color`. */
@@ -42,7 +45,8 @@ export function AppText({
     });
     // The system multiplies both values by `fontScale`.
     const ratio = textScale / fontScale;
-    scaleCorrection = { fontSize: fontSize * ratio, lineHeight: lineHeight * ratio };
+    const largeLineHeight = Math.min(lineHeight, fontSize * LARGE_TEXT_LINE_HEIGHT_EM);
+    scaleCorrection = { fontSize: fontSize * ratio, lineHeight: largeLineHeight * ratio };
   }
 
   return (

@@ -131,7 +131,7 @@ export function formatSignedHours(offsetMinutes: number): string {
   return `${formatSign(offsetMinutes)}${hours}${minutes === 0 ? '' : `:${padTwoDigits(minutes)}`}`;
 }
 
-function preventLineBreaks(text: string): string {
+export function preventLineBreaks(text: string): string {
   return text.replaceAll(' ', '\u00A0');
 }
 

@@ -7,6 +7,7 @@ import { useTheme } from '@Contexts/ThemeContext';
 import type { ClockLocation } from '@Domain/city';
 import { getCityClock } from '@Domain/clock';
 import { useDeviceStore, useFormatter } from '@Hooks/useStores';
+import { preventLineBreaks } from '@Locales/formatter';
 import { useNavigation } from '@react-navigation/native';
 import type { ZoneSelection } from '@Routes/routeParams';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -35,7 +36,10 @@ export function ZoneField({ location, onChange }: ZoneFieldProps): ReactElement 
 
   const clock = getCityClock({ instant, timeZone: location.timeZone, userTimeZone });
   const name = location.names[language];
-  const details = [location.countryNames[language], formatOffset(clock.offsetDifferenceMinutes)]
+  const details = [
+    location.countryNames[language],
+    preventLineBreaks(formatOffset(clock.offsetDifferenceMinutes)),
+  ]
     .filter(Boolean)
     .join(' · ');
   const availableWidth = screenWidth - 7 * SPACING.gutter;
