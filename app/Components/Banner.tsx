@@ -1,9 +1,10 @@
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeContext';
 import { createThemedStyles } from '@Hooks/createThemedStyles';
+import { useBusyPress } from '@Hooks/useBusyPress';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
@@ -13,13 +14,15 @@ interface BannerProps {
   icon: LucideIcon;
   title: string;
   message: string;
-  action?: { label: string; onPress(): void };
+  /** A spinner replaces the link while a promise returned by `onPress` is pending. */
+  action?: { label: string; onPress(): unknown };
 }
 
 /** A persistent warning with an optional link that resolves it. */
 export function Banner({ icon, title, message, action }: BannerProps): ReactElement {
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const { colors, isLargeText } = useTheme();
+  const { isBusy, handlePress } = useBusyPress(action?.onPress);
 
   return (
     <View style={[styles.banner, !isLargeText && styles.row]}>
@@ -33,10 +36,18 @@ export function Banner({ icon, title, message, action }: BannerProps): ReactElem
         </AppText>
       </View>
       {action && (
-        <PressableSurface onPress={action.onPress} style={styles.action}>
-          <AppText variant="secondary" weight="semibold" color="warningText" style={styles.link}>
+        <PressableSurface aria-busy={isBusy} onPress={handlePress} style={styles.action}>
+          <AppText
+            variant="secondary"
+            weight="semibold"
+            color="warningText"
+            style={[styles.link, isBusy && styles.hidden]}
+          >
             {action.label}
           </AppText>
+          {isBusy && (
+            <ActivityIndicator color={colors.warningText} style={StyleSheet.absoluteFill} />
+          )}
         </PressableSurface>
       )}
     </View>
@@ -56,4 +67,5 @@ const useStyles = createThemedStyles((colors) => ({
   textColumn: { flex: 1 },
   action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
   link: { textDecorationLine: 'underline' },
+  hidden: { opacity: 0 },
 }));

@@ -1,5 +1,6 @@
 import { SPACING } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeContext';
+import { useBusyPress } from '@Hooks/useBusyPress';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,12 +13,14 @@ interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
   message: string;
-  action?: { label: string; onPress(): void };
+  /** The button shows a spinner while a promise returned by `onPress` is pending. */
+  action?: { label: string; onPress(): unknown };
 }
 
 /** An empty or error state. Put it in a scroll view whose content container has `flexGrow: 1`. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
   const { isLargeText } = useTheme();
+  const { isBusy, handlePress } = useBusyPress(action?.onPress);
   return (
     <View style={[styles.container, !isLargeText && styles.narrow]}>
       {!isLargeText && <OrbitIllustration icon={icon} />}
@@ -30,7 +33,8 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
       {action && (
         <Button
           label={action.label}
-          onPress={action.onPress}
+          isBusy={isBusy}
+          onPress={handlePress}
           style={[styles.button, isLargeText ? styles.wideButton : styles.paddedButton]}
         />
       )}

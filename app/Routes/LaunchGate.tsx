@@ -7,12 +7,15 @@ import { Onest_500Medium } from '@expo-google-fonts/onest/500Medium';
 import { Onest_600SemiBold } from '@expo-google-fonts/onest/600SemiBold';
 import { useCityStore, useUserDataStore } from '@Hooks/useStores';
 import { useFonts } from 'expo-font';
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 /** After this delay the splash screen gives way to a spinner, so that a slow launch is visible. */
 const MAX_SPLASH_DURATION_MS = 1500;
+
+/** The first row waits this long for the saved cities, so that all rows usually appear together. */
+const MAX_CITY_WAIT_MS = 1000;
 
 const FONT_SOURCES = {
   [FONT_FAMILIES.regular]: Onest_400Regular,
@@ -20,7 +23,7 @@ const FONT_SOURCES = {
   [FONT_FAMILIES.semibold]: Onest_600SemiBold,
 };
 
-/** Renders `children` once the fonts and the user's data have loaded. It waits for nothing else. */
+/** Renders `children` once the fonts and the user's data have loaded. */
 export function LaunchGate({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -29,11 +32,18 @@ export function LaunchGate({ children }: PropsWithChildren): ReactNode {
   const loadStatus = useUserDataStore((state) => state.loadStatus);
   const loadRecords = useUserDataStore((state) => state.loadRecords);
   const areCitiesLoading = useCityStore((state) => state.loadStatus === 'loading');
+  const [hasCityWaitExpired, setHasCityWaitExpired] = useState(false);
 
   const isLoading =
     (!areFontsLoaded && !fontError) ||
     loadStatus === 'loading' ||
-    (loadStatus === 'ready' && areCitiesLoading);
+    (loadStatus === 'ready' && areCitiesLoading && !hasCityWaitExpired);
+
+  useEffect(() => {
+    if (loadStatus !== 'ready' || !areCitiesLoading) return;
+    const timer = setTimeout(() => setHasCityWaitExpired(true), MAX_CITY_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, [loadStatus, areCitiesLoading]);
 
   useEffect(() => {
     const delayMs = isLoading ? MAX_SPLASH_DURATION_MS : 0;

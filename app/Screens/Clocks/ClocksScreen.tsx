@@ -7,7 +7,7 @@ import { useCityStore, useFormatter } from '@Hooks/useStores';
 import type { TabScreenProps } from '@Routes/routeParams';
 import Globe from 'lucide-react-native/icons/globe';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -25,7 +25,7 @@ import { createViewportStore } from './stores/viewportStore';
 
 export function ClocksScreen({ navigation }: TabScreenProps<'Clocks'>): ReactElement {
   const { t } = useFormatter();
-  const { isLargeText } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const screenHeight = useSafeAreaFrame().height;
   const [stores] = useState<ClocksStores>(() => ({
     timeShift: createTimeShiftStore(),
@@ -33,7 +33,7 @@ export function ClocksScreen({ navigation }: TabScreenProps<'Clocks'>): ReactEle
   }));
   const { updateViewport } = stores.viewport.getState();
   const cities = useCityStore((state) => state.visibleCities);
-  const hasLoadFailed = useCityStore((state) => state.loadStatus === 'failed');
+  const loadStatus = useCityStore((state) => state.loadStatus);
   const isShifted = useStore(stores.timeShift, (state) => isTimeShifted(state.shift));
   const [selectedRow, setSelectedRow] = useState<SelectedRow>(null);
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
@@ -64,7 +64,14 @@ export function ClocksScreen({ navigation }: TabScreenProps<'Clocks'>): ReactEle
           {cities.length > 0 && (
             <CityList cities={cities} scrollViewRef={scrollViewRef} onOpen={setSelectedRow} />
           )}
-          {cities.length === 0 && !hasLoadFailed && (
+          {loadStatus === 'loading' && (
+            <ActivityIndicator
+              aria-label={t('common.loading')}
+              color={colors.accentText}
+              style={styles.spinner}
+            />
+          )}
+          {cities.length === 0 && loadStatus === 'ready' && (
             <EmptyState
               icon={Globe}
               title={t('clocks.empty.title')}
@@ -90,6 +97,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
     paddingBottom: SPACING.gutter,
   },
+  spinner: { flexGrow: 1 },
   aboveTabBar: { paddingBottom: SPACING.gutter + TAB_BAR_OVERHANG },
   scrollingHeader: { marginHorizontal: -SPACING.gutter, marginBottom: -SPACING.gap },
 });

@@ -41,7 +41,7 @@ export function WidgetCitiesScreen({ navigation }: StackScreenProps<'WidgetCitie
           icon={TriangleAlert}
           title={t('clocks.citiesFailed.title')}
           message={t('clocks.citiesFailed.message')}
-          action={{ label: t('common.retry'), onPress: () => void loadCities() }}
+          action={{ label: t('common.retry'), onPress: loadCities }}
         />
       );
     }
