@@ -1,5 +1,5 @@
+import { SkyGradient } from '@Components/Sky/SkyGradient';
 import { SkylineLayer } from '@Components/Sky/SkylineLayer';
-import { SkyScene } from '@Components/Sky/SkyScene';
 import { StarLayer } from '@Components/Sky/StarLayer';
 import type { City } from '@Domain/city';
 import { MINUTES_PER_HOUR } from '@Domain/duration';
@@ -29,7 +29,7 @@ export function WidgetSky({ city, minuteOfDay, size }: WidgetSkyProps): ReactEle
 
   return (
     <View style={styles.sky}>
-      <SkyScene minuteOfDay={minuteOfDay} scenery={null} isFadingOut={false} />
+      <SkyGradient minuteOfDay={minuteOfDay} layout={null} />
       <View style={{ opacity: getStarOpacity(minuteOfDay) }}>
         <StarLayer seed={city.id} layout={layout} />
       </View>
