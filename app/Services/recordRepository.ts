@@ -33,10 +33,12 @@ export function createRecordRepository(openDatabase: OpenDatabase): RecordReposi
   }
 
   async function readRecords(): Promise<StoredRecords> {
-    const userDatabase = await getDatabase();
+    // A connection whose read fails or hangs is not kept, so that a retry opens the file again.
+    const userDatabase = database ?? (await openMigratedDatabase(openDatabase));
     const rows = await userDatabase.queryRows<{ key: string; payload: string }>(
       'SELECT key, payload FROM records',
     );
+    database ??= userDatabase;
     const records = new Map<string, UserRecord>();
     for (const { key, payload } of rows) {
       const record = parseRecord(key, payload);

@@ -13,15 +13,30 @@ export interface DeviceState extends Omit<DeviceSettings, 'timeZone' | 'utcOffse
   isTimeZoneKnown: boolean;
 }
 
+type ResolvedSettings = Omit<DeviceState, 'now'>;
+
 export type DeviceStore = StoreApi<DeviceState>;
 
+/** Used until the first successful read. The Clocks tab reports the zone as unknown. */
+const FALLBACK_SETTINGS: DeviceSettings = {
+  timeZone: null,
+  utcOffsetMinutes: 0,
+  languageCodes: [],
+  uses24HourClock: true,
+  firstWeekday: 1,
+  colorScheme: 'light',
+  fontScale: 1,
+  isReduceMotionEnabled: false,
+  isForeground: true,
+};
+
 export function createDeviceStore(environment: DeviceEnvironment): DeviceStore {
-  return createStore(() => readDeviceState(environment));
+  return createStore(() => readDeviceState(environment, resolveSettings(FALLBACK_SETTINGS)));
 }
 
 /** Rereads the clock and the device settings. */
 export function refreshDeviceStore(store: DeviceStore, environment: DeviceEnvironment): void {
-  store.setState(readDeviceState(environment));
+  store.setState(readDeviceState(environment, store.getState()));
 }
 
 /** Runs the app's only clock timer: on each minute boundary, and only in the foreground. */
@@ -45,12 +60,27 @@ export function startMinuteTimer(store: DeviceStore, environment: DeviceEnvironm
   };
 }
 
-function readDeviceState(environment: DeviceEnvironment): DeviceState {
-  const { timeZone, utcOffsetMinutes, ...settings } = environment.getSettings();
+/** Keeps `previousSettings` if the device settings cannot be read, so that the clock keeps running. */
+function readDeviceState(
+  environment: DeviceEnvironment,
+  previousSettings: ResolvedSettings,
+): DeviceState {
+  const now = Math.floor(environment.getNow() / MS_PER_MINUTE) * MS_PER_MINUTE;
+  try {
+    return { ...resolveSettings(environment.getSettings()), now };
+  } catch {
+    return { ...previousSettings, now };
+  }
+}
+
+function resolveSettings({
+  timeZone,
+  utcOffsetMinutes,
+  ...settings
+}: DeviceSettings): ResolvedSettings {
   const isTimeZoneKnown = timeZone !== null && isKnownTimeZone(timeZone);
   return {
     ...settings,
-    now: Math.floor(environment.getNow() / MS_PER_MINUTE) * MS_PER_MINUTE,
     timeZone: isTimeZoneKnown ? timeZone : buildFixedOffsetZone(utcOffsetMinutes),
     isTimeZoneKnown,
   };

@@ -22,8 +22,11 @@ export interface UserDataState extends RecordViews {
   /** All records by key, including tombstones. */
   records: UserRecordMap;
   invalidRecordCount: number;
-  /** Reads the database unless `loadStatus` is 'ready'. Never rejects. */
-  loadRecords(): Promise<void>;
+  /**
+   * Reads the database unless `loadStatus` is 'ready'. Concurrent calls share one read. Resolves to
+   * false if the read fails, and never rejects.
+   */
+  loadRecords(): Promise<boolean>;
   /**
    * Runs `computeChanges` after all earlier writes, stores its result, then updates the state.
    * Rejects, and leaves the state unchanged, if the write fails or times out.
@@ -35,6 +38,7 @@ export type UserDataStore = StoreApi<UserDataState>;
 
 export function createUserDataStore(repository: RecordRepository): UserDataStore {
   const enqueueTask = createSerialQueue();
+  let pendingLoad: Promise<boolean> | null = null;
 
   const store = createStore<UserDataState>(() => ({
     loadStatus: 'loading',
@@ -43,12 +47,15 @@ export function createUserDataStore(repository: RecordRepository): UserDataStore
     savedCities: [],
     reminders: [],
     widgetCityIds: [],
-    loadRecords: () =>
-      enqueueTask(async () => {
-        if (store.getState().loadStatus !== 'ready') await readRecords();
-      }),
+    loadRecords: () => (pendingLoad ??= enqueueTask(loadRecords)),
     commitChanges: (computeChanges) => enqueueTask(() => writeChanges(computeChanges)),
   }));
+
+  async function loadRecords(): Promise<boolean> {
+    if (store.getState().loadStatus !== 'ready') await readRecords();
+    pendingLoad = null;
+    return store.getState().loadStatus === 'ready';
+  }
 
   async function readRecords(): Promise<void> {
     const stored = await withTimeout(repository.readRecords(), 'readRecords').catch(() => null);

@@ -57,3 +57,32 @@ describe('the user’s zone', () => {
     },
   );
 });
+
+describe.each([
+  [
+    'throws',
+    () => {
+      throw new Error('getCalendars failed');
+    },
+  ],
+  ['returns nothing', () => undefined],
+])('when getSettings %s', (_fault, getSettings) => {
+  it('keeps the last zone and keeps ticking', () => {
+    const { environment, store } = startStore({ timeZone: 'Asia/Tokyo' });
+    jest.spyOn(environment, 'getSettings').mockImplementation(getSettings);
+
+    jest.advanceTimersByTime(80_000);
+
+    expect(store.getState()).toMatchObject({
+      timeZone: 'Asia/Tokyo',
+      now: Date.parse('2027-01-11T12:02Z'),
+    });
+  });
+
+  it('launches with a zone that is marked as unknown', () => {
+    const environment = new FakeDeviceEnvironment();
+    jest.spyOn(environment, 'getSettings').mockImplementation(getSettings);
+
+    expect(createDeviceStore(environment).getState().isTimeZoneKnown).toBe(false);
+  });
+});

@@ -43,6 +43,32 @@ describe('opening the database', () => {
     expect(getCityIds(store)).toEqual([10]);
   });
 
+  it('opens a new connection on a retry after a read hung', async () => {
+    const device = await createTestDevice();
+    await (await loadTestStores(device)).actions.addCity(10);
+    const blockedConnection = {
+      queryRows: jest.fn(() => new Promise(() => {})).mockResolvedValueOnce([{ user_version: 1 }]),
+    };
+    jest.useFakeTimers();
+    const pendingStore = loadStore(
+      jest.fn().mockResolvedValueOnce(blockedConnection).mockResolvedValue(device.userDatabase),
+    );
+    await jest.advanceTimersByTimeAsync(SERVICE_TIMEOUT_MS);
+    const store = await pendingStore;
+
+    await store.getState().loadRecords();
+
+    expect(getCityIds(store)).toEqual([10]);
+  });
+
+  it('shares one read among concurrent loads, so that their timeouts do not add up', async () => {
+    const openDatabase = jest.fn().mockRejectedValue(new Error('I/O error'));
+    const { loadRecords } = createUserDataStore(createRecordRepository(openDatabase)).getState();
+
+    expect(await Promise.all([loadRecords(), loadRecords()])).toEqual([false, false]);
+    expect(openDatabase).toHaveBeenCalledTimes(1);
+  });
+
   it.each([2, -1])('fails on user_version %i without writing', async (userVersion) => {
     const database = await openTestDatabase();
     await database.executeTransaction([{ sql: `PRAGMA user_version = ${userVersion}` }]);
