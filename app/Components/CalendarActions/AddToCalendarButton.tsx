@@ -4,6 +4,7 @@ import { useServices } from '@Contexts/RuntimeContext';
 import { buildCalendarEvent, type CalendarEvent } from '@Domain/calendarEvent';
 import { useToast } from '@Hooks/useToast';
 import { recordAddedEvent, wasEventAdded } from '@Services/calendarHistory';
+import type { AddEventResult } from '@Services/CalendarWriter';
 import { withTimeout } from '@Utils/withTimeout';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { type ReactElement, useState } from 'react';
@@ -19,15 +20,21 @@ export function AddToCalendarButton({ getReminder, style }: CalendarButtonProps)
   const { isRunning, runAction } = useExclusiveAction(t('calendar.addFailed'));
   const [duplicateEvent, setDuplicateEvent] = useState<CalendarEvent | null>(null);
 
+  /** Also records a write that completes after its timeout, so that a second attempt asks first. */
+  async function writeEvent(event: CalendarEvent): Promise<AddEventResult> {
+    const result = await calendarWriter.addEvent(event);
+    if (result === 'added') recordAddedEvent(keyValueStorage, event);
+    return result;
+  }
+
   async function addEvent(event: CalendarEvent): Promise<void> {
     if ((await calendarWriter.requestPermission()) !== 'granted') {
       return showToast({ kind: 'error', message: t('calendar.denied') });
     }
-    const result = await withTimeout(calendarWriter.addEvent(event), 'CalendarWriter.addEvent');
+    const result = await withTimeout(writeEvent(event), 'CalendarWriter.addEvent');
     if (result !== 'added') {
       return showToast({ kind: 'error', message: t('calendar.noWritableCalendar') });
     }
-    recordAddedEvent(keyValueStorage, event);
     hapticFeedback.playSuccess();
     showToast({ kind: 'success', message: t('calendar.added') });
   }
