@@ -46,6 +46,17 @@ test('keeps a dragged order after a restart', async ({ page }) => {
   await expectCityOrder(page, [tokyo, london, paris]);
 });
 
+test('scrolls the list while a dragged row is held at its edge', async ({ page }) => {
+  await openApp(page, { scenario: 'demo' });
+  await getClockRow(page, london).hover();
+  await page.mouse.down();
+  await page.waitForTimeout(LONG_PRESS_MS);
+
+  await page.mouse.move(195, 630, { steps: 10 });
+
+  await expect(getClockRow(page, 'location')).not.toBeInViewport({ ratio: 0.5 });
+});
+
 test('reverts a drag that cannot be saved', async ({ page }) => {
   await openWithThreeCities(page);
   await failWrites(page);
