@@ -48,9 +48,15 @@ test('keeps a dragged order after a restart', async ({ page }) => {
 
 test('scrolls the list while a dragged row is held at its edge', async ({ page }) => {
   await openApp(page, { scenario: 'demo' });
-  await getClockRow(page, london).hover();
-  await page.mouse.down();
-  await page.waitForTimeout(LONG_PRESS_MS);
+  const row = getClockRow(page, london);
+  // The list ignores a press until it has measured its rows; a lifted row is enlarged.
+  await expect(async () => {
+    await row.hover();
+    await page.mouse.down();
+    await expect
+      .poll(async () => (await row.boundingBox()).width, { timeout: 3000 })
+      .toBeGreaterThan(360);
+  }).toPass();
 
   await page.mouse.move(195, 630, { steps: 10 });
 
@@ -113,13 +119,14 @@ test('opens no sheet after a drag', async ({ page }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-test('opens no sheet after a short swipe with a mouse', async ({ page }) => {
+test('opens no sheet after an abandoned swipe with a mouse', async ({ page }) => {
   await openWithThreeCities(page);
   const { x, y } = await getCenter(getClockRow(page, paris));
 
   await page.mouse.move(x, y);
   await page.mouse.down();
-  await page.mouse.move(x - 30, y, { steps: 3 });
+  await page.mouse.move(x - 60, y, { steps: 6 });
+  await page.mouse.move(x - 5, y, { steps: 6 });
   await page.mouse.up();
 
   await expect(getClockRow(page, paris)).toBeInViewport({ ratio: 0.99 });

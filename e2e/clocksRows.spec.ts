@@ -33,7 +33,7 @@ test('reads a row as one sentence, on a 12-hour clock', async ({ page }) => {
   await saveCities(page, [CITY_IDS.bengaluru]);
 
   await expect(getClockRow(page, CITY_IDS.bengaluru)).toHaveAccessibleName(
-    /^Bengaluru, India, 12:5\d AM, \+1 day, Night, 10 h 30 min ahead of you$/,
+    /^Bengaluru, India, 12:5\d\sAM, \+1 day, Night, 10\sh 30\smin ahead of you$/,
   );
 });
 

@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   stacked: { alignItems: 'flex-start', gap: STACKED_BLOCK_GAP },
-  pressed: { transform: [{ scale: 0.98 }] },
+  pressed: { opacity: 0.88 },
 });
