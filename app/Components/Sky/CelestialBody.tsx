@@ -15,8 +15,8 @@ interface CelestialBodyProps {
   isDiscVisible: boolean;
 }
 
-const SIZE = 2 * GLOW_RADIUS;
-const VIEW_BOX = `${-GLOW_RADIUS} ${-GLOW_RADIUS} ${SIZE} ${SIZE}`;
+const GLOW_DIAMETER = 2 * GLOW_RADIUS;
+const VIEW_BOX = `${-GLOW_RADIUS} ${-GLOW_RADIUS} ${GLOW_DIAMETER} ${GLOW_DIAMETER}`;
 const SUN_PATH = buildCirclePath({ x: 0, y: 0 }, DISC_RADIUS);
 const MOON_PATH = 'M-1.6 -10.9a11 11 0 1 0 12.2 13.8a9.4 9.4 0 0 1 -12.2 -13.8z';
 
@@ -29,7 +29,7 @@ export const CelestialBody = memo(function CelestialBody({
   const { discColor, glowColor, glowOpacity } = SKY_PALETTE[phase];
   const centerOpacity = glowOpacity * (isDiscVisible ? 1 : DIMMED_GLOW_OPACITY);
   return (
-    <Svg width={SIZE} height={SIZE} viewBox={VIEW_BOX} aria-hidden>
+    <Svg width={GLOW_DIAMETER} height={GLOW_DIAMETER} viewBox={VIEW_BOX} aria-hidden>
       <Defs>
         <RadialGradient id={gradientId}>
           {GLOW_STOPS.map(({ distance, opacity }) => (
