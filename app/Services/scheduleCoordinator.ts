@@ -83,11 +83,23 @@ export function createScheduleCoordinator(dependencies: ScheduleDependencies): S
     void rebuildSchedule();
   }
 
+  function waitForPermissionDecision(): Promise<void> {
+    return new Promise((resolve) => {
+      const unsubscribe = stores.delivery.subscribe(({ permission }) => {
+        if (permission === 'unknown') return;
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
   async function promptForPermission(): Promise<PermissionStatus> {
     await isFulfilled(refreshAccess());
     if (stores.delivery.getState().permission === 'unknown') {
-      // The prompt waits for the user, so it has no timeout.
-      await isFulfilled(scheduler.requestPermission().then(storeAccess, refreshAccess));
+      // The prompt waits for the user, so it has no timeout. If its result is lost, the rebuild
+      // on the next foreground event reads the decision.
+      const prompt = scheduler.requestPermission().then(storeAccess, refreshAccess);
+      await Promise.race([isFulfilled(prompt), waitForPermissionDecision()]);
     }
     requestRebuild();
     return stores.delivery.getState().permission;

@@ -53,6 +53,18 @@ describe('requestPermission', () => {
     expect(await permission).toBe('granted');
   });
 
+  it('reads the decision on the next foreground event if the prompt never settles', async () => {
+    const app = await launchWithReminder('unknown');
+    jest.spyOn(app.scheduler, 'requestPermission').mockReturnValue(new Promise(() => {}));
+    const permission = app.coordinator.requestPermission();
+    await flushRebuilds();
+
+    app.scheduler.access.permission = 'granted';
+    await returnToForeground(app);
+
+    expect(await permission).toBe('granted');
+  });
+
   it.each([
     ['rejects', () => Promise.reject(new Error('No activity'))],
     ['returns undefined', async () => undefined as never],
