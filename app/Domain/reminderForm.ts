@@ -18,10 +18,13 @@ export const VALIDATED_FIELDS = ['title', 'minutesBefore', 'customDays', 'onceDa
 
 export type ValidatedField = (typeof VALIDATED_FIELDS)[number];
 
+/** Pasted text can consist of soft hyphens, zero-width characters and direction marks. */
+const VISIBLE_CHARACTER_PATTERN = /[^\s\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069]/;
+
 const contentShape = reminderContentSchema.shape;
 
 const valuesSchema = z.extend(reminderContentSchema, {
-  title: z.pipe(z.string().check(z.trim()), contentShape.title),
+  title: z.pipe(z.string().check(z.trim(), z.regex(VISIBLE_CHARACTER_PATTERN)), contentShape.title),
   notes: z.pipe(z.string().check(z.trim()), contentShape.notes),
   minutesBefore: z.string(),
 });

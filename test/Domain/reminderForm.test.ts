@@ -28,6 +28,7 @@ describe('the reminder form schema', () => {
   it.each<[string, Overrides, string[]]>([
     ['an empty title', { title: '' }, ['title']],
     ['a whitespace-only title', { title: ' \u00A0\t' }, ['title']],
+    ['a title of invisible characters', { title: '\u200B \u200E\u2060' }, ['title']],
     ['a title of 81 characters', { title: 'a'.repeat(81) }, ['title']],
     ['notes of 501 characters', { notes: 'a'.repeat(501) }, ['notes']],
     ['a custom repeat without days', { repeat: 'custom' }, ['customDays']],
