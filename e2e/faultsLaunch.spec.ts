@@ -1,0 +1,116 @@
+import { SERVICE_TIMEOUT_MS } from '@Utils/withTimeout';
+
+import { getClockRow, getClockRows } from './support/clocks';
+import {
+  advanceUntilVisible,
+  ASYNC_FAULTS,
+  buildFaults,
+  installFaults,
+  repairAndRetry,
+  setFaults,
+} from './support/faults';
+import {
+  CITY_IDS,
+  expect,
+  getPendingNotifications,
+  openApp,
+  openTab,
+  test,
+} from './support/preview';
+
+const DEMO = { scenario: 'demo' };
+/** The location row and five saved cities. */
+const DEMO_ROW_COUNT = 6;
+
+const GEOLOCATOR_METHODS = ['geolocator.getPermission', 'geolocator.getCoordinates'];
+const SCHEDULER_METHODS = [
+  'scheduler.getAccess',
+  'scheduler.getPendingNotifications',
+  'scheduler.scheduleOccurrences',
+];
+const SYNC_METHODS = ['syncStore.getStatus', 'syncStore.pullRecords'];
+const OPTIONAL_METHODS = ['pushGateway.registerDevice', 'quickActionMenu.setActions'];
+
+/** Drops every timer as long as a service timeout, so that a hanging call never ends. */
+function disableServiceTimeouts(page) {
+  return page.addInitScript((timeoutMs) => {
+    const { setTimeout } = window;
+    window.setTimeout = (callback, delayMs, ...args) =>
+      delayMs >= timeoutMs ? 0 : setTimeout(callback, delayMs, ...args);
+  }, SERVICE_TIMEOUT_MS);
+}
+
+test('shows every row while location, scheduling and sync hang', async ({ page }) => {
+  const methods = [GEOLOCATOR_METHODS, SCHEDULER_METHODS, SYNC_METHODS, OPTIONAL_METHODS].flat();
+  await installFaults(page, buildFaults(methods, 'hangs'));
+  await disableServiceTimeouts(page);
+
+  await openApp(page, DEMO);
+
+  await expect(getClockRows(page)).toHaveCount(DEMO_ROW_COUNT);
+});
+
+test('shows the location row and a spinner while the city database hangs', async ({ page }) => {
+  await installFaults(page);
+  await openApp(page, DEMO);
+  await setFaults(page, { openCityDatabase: 'hangs' });
+  await disableServiceTimeouts(page);
+
+  await openApp(page, DEMO);
+
+  await expect(getClockRow(page, 'location')).toContainText('New York');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await expect(page.getByText('Who’s on your clock?')).toBeHidden();
+});
+
+test('shows every row when each optional service fails', async ({ page }) => {
+  await installFaults(page, {
+    ...buildFaults([...GEOLOCATOR_METHODS, ...OPTIONAL_METHODS], 'rejects'),
+    ...buildFaults(['widgetPublisher.publishPayload', 'keyValueStorage.getString'], 'throws'),
+  });
+
+  await openApp(page, DEMO);
+
+  await expect(getClockRows(page)).toHaveCount(DEMO_ROW_COUNT);
+  await expect(getClockRow(page, 'location')).toContainText('New York');
+});
+
+for (const fault of ASYNC_FAULTS) {
+  test(`reports a scheduler that ${fault}, and schedules after Retry`, async ({ page }) => {
+    await installFaults(page, buildFaults(SCHEDULER_METHODS, fault));
+    await openApp(page, DEMO);
+    await openTab(page, 'Reminders');
+    const banner = page.getByText('Some reminders may not ring');
+    await advanceUntilVisible(banner);
+
+    await repairAndRetry(page);
+
+    await advanceUntilVisible(page.locator('body').filter({ hasNot: banner }));
+    expect(await getPendingNotifications(page)).toHaveLength(24);
+  });
+
+  test(`reports a sync store that ${fault}, and syncs when it recovers`, async ({ page }) => {
+    await installFaults(page, buildFaults(SYNC_METHODS, fault));
+    await openApp(page, DEMO);
+    await openTab(page, 'Settings');
+    await advanceUntilVisible(page.getByText('Couldn’t reach iCloud'));
+
+    await setFaults(page, {});
+
+    await advanceUntilVisible(page.getByText('Synced', { exact: true }));
+    expect(await page.evaluate(() => window.preview.services.syncStore.account.payloads.size)).toBe(
+      9,
+    );
+  });
+
+  test(`reports a city database that ${fault}, and keeps the saved cities`, async ({ page }) => {
+    await installFaults(page, { 'cityDatabase.queryRows': fault });
+    await openApp(page, DEMO);
+    await advanceUntilVisible(page.getByText('Can’t load your cities'));
+
+    await repairAndRetry(page);
+
+    await advanceUntilVisible(getClockRow(page, CITY_IDS.tokyo));
+    await expect(getClockRows(page)).toHaveCount(DEMO_ROW_COUNT);
+  });
+}

@@ -1,0 +1,88 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+export const ASYNC_FAULTS = ['rejects', 'hangs', 'resolves to nothing'] as const;
+
+export type Fault = (typeof ASYNC_FAULTS)[number] | 'throws';
+
+/**
+ * Faults by method path, such as "scheduler.getAccess" or "openUserDatabase". The methods of an
+ * opened database have the prefix "userDatabase" or "cityDatabase".
+ */
+export type FaultsByMethod = Record<string, Fault>;
+
+/** Shorter than any toast, so that no message appears and disappears between two checks. */
+const CLOCK_STEP_MS = 2000;
+
+export function buildFaults(methodPaths: string[], fault: Fault): FaultsByMethod {
+  return Object.fromEntries(methodPaths.map((methodPath) => [methodPath, fault]));
+}
+
+/** Call before `openApp`. Installs a controllable clock and applies `faults` to the first launch. */
+export async function installFaults(page: Page, faults: FaultsByMethod = {}) {
+  await page.clock.install();
+  await page.addInitScript((initialFaults) => {
+    sessionStorage.faults ??= JSON.stringify(initialFaults);
+
+    const implementations = {
+      rejects: (path) => Promise.reject(new Error(`${path} failed`)),
+      hangs: () => new Promise(() => {}),
+      'resolves to nothing': () => Promise.resolve(),
+      throws: (path) => {
+        throw new Error(`${path} failed`);
+      },
+    };
+
+    function interceptMethods(service, pathPrefix) {
+      return new Proxy(service, {
+        get(target, name) {
+          const path = pathPrefix + String(name);
+          const fault = JSON.parse(sessionStorage.faults)[path];
+          return fault ? () => implementations[fault](path) : target[name];
+        },
+      });
+    }
+
+    window.configureServices = (services) => {
+      const openers = interceptMethods({ ...services }, '');
+      for (const [name, service] of Object.entries(services)) {
+        if (typeof service === 'object') services[name] = interceptMethods(service, `${name}.`);
+      }
+      services.openUserDatabase = () =>
+        openers.openUserDatabase().then((db) => db && interceptMethods(db, 'userDatabase.'));
+      services.openCityDatabase = () =>
+        openers.openCityDatabase().then((db) => db && interceptMethods(db, 'cityDatabase.'));
+    };
+  }, faults);
+}
+
+/** Replaces the active faults. They outlast a restart; an empty object repairs every service. */
+export function setFaults(page: Page, faults: FaultsByMethod) {
+  return page.evaluate((json) => (sessionStorage.faults = json), JSON.stringify(faults));
+}
+
+/** Repairs every service at the moment of the press, so that no automatic retry can precede it. */
+export async function repairAndRetry(page: Page) {
+  await page.evaluate(() =>
+    addEventListener('click', () => (sessionStorage.faults = '{}'), { capture: true, once: true }),
+  );
+  await page.getByRole('button', { name: 'Retry' }).click();
+}
+
+/** Advances the clock past service timeouts until `locator` is visible. */
+export function advanceUntilVisible(locator: Locator) {
+  async function advanceClock() {
+    if (await locator.isVisible()) return true;
+    await locator.page().clock.fastForward(CLOCK_STEP_MS);
+    return false;
+  }
+  return expect.poll(advanceClock, { intervals: [50], timeout: 30_000 }).toBe(true);
+}
+
+/** Applies `change` to the stand-ins while the app is in the background, then returns to the app. */
+export async function changeInBackground(page: Page, change: () => void) {
+  const setForeground = (isForeground: boolean) =>
+    window.preview.services.deviceEnvironment.updateSettings({ isForeground });
+  await page.evaluate(setForeground, false);
+  await page.evaluate(change);
+  await page.evaluate(setForeground, true);
+}
