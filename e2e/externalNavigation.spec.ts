@@ -1,0 +1,63 @@
+import { buildReminder } from '../test/support/builders';
+import { getClockRow } from './support/clocks';
+import { expect, openApp, openTab, saveReminders, test } from './support/preview';
+import { getTextbox, openSavedReminder, pressButton } from './support/reminderEditor';
+
+function openAppUrl(page, url) {
+  return page.evaluate((value) => window.preview.services.deviceEnvironment.emitAppUrl(value), url);
+}
+
+function pressNotification(page, reminderId) {
+  return page.evaluate((id) => window.preview.services.scheduler.pressNotification(id), reminderId);
+}
+
+for (const actionTitle of ['New reminder', 'Add city']) {
+  test(`the quick action "${actionTitle}" opens its screen`, async ({ page }) => {
+    await openApp(page);
+
+    await page.evaluate((title) => {
+      const { actions, selectAction } = window.preview.services.quickActionMenu;
+      selectAction(actions.find((action) => action.title === title).id);
+    }, actionTitle);
+
+    await expect(page.getByRole('heading', { name: actionTitle })).toBeVisible();
+  });
+}
+
+test('a widget link opens Clocks from another screen', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Settings');
+  await pressButton(page, /^About/);
+
+  await openAppUrl(page, 'noonward://clocks');
+
+  await expect(page.getByRole('tab', { name: 'Clocks' })).toHaveAttribute('aria-selected', 'true');
+  await expect(getClockRow(page, 'location')).toBeVisible();
+});
+
+test('an unknown link leaves the screen unchanged', async ({ page }) => {
+  await openSavedReminder(page, buildReminder());
+
+  await openAppUrl(page, 'noonward://unknown/%');
+
+  await expect(getTextbox(page, 'Title')).toHaveValue('Standup');
+});
+
+test('the notification of a deleted reminder says so', async ({ page }) => {
+  await openApp(page);
+  await saveReminders(page, [buildReminder({ id: 'standup' })]);
+  await page.evaluate(() => window.preview.runtime.actions.deleteReminder('standup'));
+
+  await pressNotification(page, 'standup');
+
+  await expect(page.getByText('That reminder has been deleted.')).toBeVisible();
+});
+
+test('the notification of the open reminder keeps its unsaved input', async ({ page }) => {
+  await openSavedReminder(page, buildReminder({ id: 'standup' }));
+  await getTextbox(page, 'Title').fill('Retro');
+
+  await pressNotification(page, 'standup');
+
+  await expect(getTextbox(page, 'Title')).toHaveValue('Retro');
+});
