@@ -1,4 +1,5 @@
 import { Chip } from '@Components/Chip';
+import { useTheme } from '@Contexts/ThemeContext';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,34 +19,26 @@ export function ChipGroup<Value extends string | number>({
   onPress,
   isMultiSelect = false,
 }: ChipGroupProps<Value>): ReactElement {
-  const chips = options.map((option) => (
-    <Chip
-      key={option.value}
-      role={isMultiSelect ? 'checkbox' : 'radio'}
-      label={option.label}
-      isSelected={selectedValues.includes(option.value)}
-      onPress={() => onPress(option.value)}
-      style={styles.chip}
-    />
-  ));
-
+  const { isLargeText } = useTheme();
   return (
-    <View
-      role={isMultiSelect ? 'group' : 'radiogroup'}
-      aria-label={label}
-      style={[styles.row, styles.group]}
-    >
-      {chips.slice(0, -2)}
-      {/* The last two chips wrap together, so that no row holds one stretched chip. */}
-      <View style={[styles.row, styles.lastPair]}>{chips.slice(-2)}</View>
+    <View role={isMultiSelect ? 'group' : 'radiogroup'} aria-label={label} style={styles.group}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role={isMultiSelect ? 'checkbox' : 'radio'}
+          label={option.label}
+          isSelected={selectedValues.includes(option.value)}
+          onPress={() => onPress(option.value)}
+          style={[styles.chip, !isLargeText && styles.halfRow]}
+        />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5 },
-  // Offsets the padding of the chips' touch targets.
-  group: { marginVertical: -3 },
+  // The margin offsets the padding of the chips' touch targets.
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5, marginVertical: -3 },
   chip: { flexGrow: 1 },
-  lastPair: { flexGrow: 2, maxWidth: '100%' },
+  halfRow: { maxWidth: '50%' },
 });
