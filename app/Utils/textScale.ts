@@ -1,3 +1,5 @@
+import { estimateTextWidthEm } from './textWidth';
+
 /** Body text reaches about 50 pt at the largest system size; display text stops a little above. */
 const MAX_FONT_SIZE = 52;
 const DISPLAY_TEXT_MAX_SCALE = 1.8;
@@ -5,7 +7,6 @@ const DISPLAY_TEXT_MAX_SCALE = 1.8;
 const MIN_FITTED_SCALE = 1.3;
 /** A longer run of characters, such as a URL, wraps and does not reduce the scale. */
 const MAX_WORD_LENGTH = 20;
-const AVERAGE_GLYPH_WIDTH_EM = 0.62;
 
 export interface TextScaleInput {
   fontSize: number;
@@ -25,11 +26,7 @@ export function getTextScale({
   availableWidth,
 }: TextScaleInput): number {
   const sizeLimit = Math.max(MAX_FONT_SIZE / fontSize, DISPLAY_TEXT_MAX_SCALE);
-  const wordLengths = text.split(/[ \n]/).map((word) => word.length);
-  const longestWordLength = Math.max(
-    1,
-    ...wordLengths.filter((length) => length <= MAX_WORD_LENGTH),
-  );
-  const widthLimit = availableWidth / (longestWordLength * AVERAGE_GLYPH_WIDTH_EM * fontSize);
+  const words = text.split(/[ \n]/).filter((word) => word.length <= MAX_WORD_LENGTH);
+  const widthLimit = availableWidth / (Math.max(0, ...words.map(estimateTextWidthEm)) * fontSize);
   return Math.min(fontScale, sizeLimit, Math.max(widthLimit, MIN_FITTED_SCALE));
 }

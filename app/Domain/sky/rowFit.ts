@@ -1,4 +1,5 @@
 import { TEXT_VARIANTS } from '@Constants/typography';
+import { estimateTextWidthEm } from '@Utils/textWidth';
 
 export interface RowFitInput {
   name: string;
@@ -12,7 +13,6 @@ const NAME_MARGIN_WIDTH = 42;
 /** Fits a long country name beside a day marker and a phase name. */
 const MIN_CONTENT_WIDTH = 245;
 const MIN_NAME_SCALE = 0.8;
-const NAME_GLYPH_WIDTH = 0.6 * TEXT_VARIANTS.city.fontSize;
 
 /** Returns the width of the widest time at font scale 1. */
 export function getTimeWidth(uses24HourClock: boolean): number {
@@ -26,8 +26,8 @@ export function getTimeWidth(uses24HourClock: boolean): number {
 export function getNameScale({ name, contentWidth, uses24HourClock }: RowFitInput): number | null {
   if (contentWidth < MIN_CONTENT_WIDTH) return null;
   const nameWidth = contentWidth - getTimeWidth(uses24HourClock) - NAME_MARGIN_WIDTH;
-  const glyphCapacity = nameWidth / NAME_GLYPH_WIDTH;
-  const longestWordLength = Math.max(...name.split(/[ -]/).map((word) => word.length));
-  if (longestWordLength * MIN_NAME_SCALE > glyphCapacity) return null;
-  return Math.min(Math.max(glyphCapacity / name.length, MIN_NAME_SCALE), 1);
+  const availableWidthEm = nameWidth / TEXT_VARIANTS.city.fontSize;
+  const longestWordWidthEm = Math.max(...name.split(/[ -]/).map(estimateTextWidthEm));
+  if (longestWordWidthEm * MIN_NAME_SCALE > availableWidthEm) return null;
+  return Math.min(Math.max(availableWidthEm / estimateTextWidthEm(name), MIN_NAME_SCALE), 1);
 }

@@ -3,6 +3,7 @@ import { PressableSurface } from '@Components/PressableSurface';
 import { TEXT_VARIANTS } from '@Constants/typography';
 import { useTheme } from '@Contexts/ThemeContext';
 import { createThemedStyles } from '@Hooks/createThemedStyles';
+import { estimateTextWidthEm } from '@Utils/textWidth';
 import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
 import Settings2 from 'lucide-react-native/icons/settings-2';
@@ -17,8 +18,6 @@ const TABS = {
   Reminders: { icon: Bell, labelKey: 'common.tabs.reminders' },
   Settings: { icon: Settings2, labelKey: 'common.tabs.settings' },
 } as const;
-
-const LABEL_GLYPH_WIDTH = TEXT_VARIANTS.marker.fontSize * 0.6;
 
 interface TabButtonProps {
   tabName: keyof TabParamList;
@@ -35,8 +34,11 @@ export function TabButton({ tabName, width, isSelected, onPress }: TabButtonProp
   const { icon: Icon, labelKey } = TABS[tabName];
   const color = isSelected ? 'tabBarText' : 'tabBarSecondaryText';
   // All tabs decide on the longest label, so that they show or hide their labels together.
-  const longestLabelLength = Math.max(...Object.values(TABS).map((tab) => t(tab.labelKey).length));
-  const hasLabel = !isLargeText && longestLabelLength * LABEL_GLYPH_WIDTH * fontScale <= width;
+  const labelWidthEm = Math.max(
+    ...Object.values(TABS).map((tab) => estimateTextWidthEm(t(tab.labelKey))),
+  );
+  const hasLabel =
+    !isLargeText && labelWidthEm * TEXT_VARIANTS.marker.fontSize * fontScale <= width;
 
   return (
     <PressableSurface

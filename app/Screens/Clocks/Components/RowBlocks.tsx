@@ -8,6 +8,7 @@ import { useTheme } from '@Contexts/ThemeContext';
 import type { DayPhase } from '@Domain/dayPhase';
 import { getTimeWidth } from '@Domain/sky/rowFit';
 import { useFormatter } from '@Hooks/useStores';
+import { preventLineBreaks } from '@Locales/formatter';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -18,8 +19,6 @@ import { useSkyTextStyle } from '../hooks/useSkyTextStyle';
 import { RowTime } from './RowTime';
 
 const AnimatedText = Animated.createAnimatedComponent(AppText);
-
-const NO_BREAK_SPACE = '\u00A0';
 
 interface BlockProps {
   phase: DayPhase;
@@ -59,18 +58,24 @@ export function DetailsBlock({
   isStacked,
   measureBlock,
 }: BlockProps & { icon?: LucideIcon; caption: string; offsetLabel: string | null }): ReactElement {
-  const { iconScale } = useTheme();
+  const { iconScale, screenWidth } = useTheme();
   const textStyle = useSkyTextStyle(phase);
+  const widthBesideIcon = screenWidth - 6 * SPACING.gutter;
   return (
     <View
-      style={[styles.details, isStacked && styles.wrapping]}
+      style={[styles.details, isStacked && styles.constrained]}
       onLayout={(event) => measureBlock('details', event)}
     >
       {Icon && <Icon size={13 * iconScale} color={textStyle.color} />}
-      <AnimatedText variant="secondary" weight="medium" style={[styles.shrinking, textStyle]}>
-        {offsetLabel === null ? caption : `${caption}${NO_BREAK_SPACE}· `}
+      <AnimatedText
+        variant="secondary"
+        weight="medium"
+        availableWidth={Icon && widthBesideIcon}
+        style={[styles.shrinking, textStyle]}
+      >
+        {offsetLabel === null ? caption : `${caption}\u00A0· `}
         {offsetLabel !== null && (
-          <Text style={styles.offset}>{offsetLabel.replaceAll(' ', NO_BREAK_SPACE)}</Text>
+          <Text style={styles.offset}>{preventLineBreaks(offsetLabel)}</Text>
         )}
       </AnimatedText>
     </View>
@@ -125,6 +130,7 @@ const styles = StyleSheet.create({
   details: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', columnGap: SPACING.tiny },
   time: { alignItems: 'flex-end' },
   phase: { minHeight: 20, flexDirection: 'row', alignItems: 'center', columnGap: SPACING.gap },
+  constrained: { maxWidth: '100%' },
   wrapping: { maxWidth: '100%', flexWrap: 'wrap', columnGap: SPACING.gap, rowGap: SPACING.tiny },
   shrinking: { flexShrink: 1, minWidth: 0 },
   offset: { fontFamily: FONT_FAMILIES.semibold },

@@ -24,7 +24,7 @@ export function StatusPill({
   const isActive = status === 'active';
 
   return (
-    <View style={isLargeText ? styles.start : styles.end}>
+    <View style={isLargeText ? styles.start : [styles.end, isActive && styles.wrappable]}>
       <View style={[styles.pill, isActive && styles.active]}>
         {!isActive && <AppIcon icon={STATUS_ICONS[status]} size={12} />}
         <AppText variant="marker" color={isActive ? 'accentText' : 'text'} style={styles.label}>
@@ -48,6 +48,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   active: { backgroundColor: colors.accentSurface },
   start: { alignItems: 'flex-start' },
-  end: { flexGrow: 1, flexBasis: 84, alignItems: 'flex-end' },
+  end: { flexGrow: 1, alignItems: 'flex-end' },
+  // A long countdown takes two lines before it moves below the times.
+  wrappable: { flexBasis: 84 },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -8,6 +8,7 @@ import type { City } from '@Domain/city';
 import type { CityClock } from '@Domain/clock';
 import type { Size } from '@Domain/sky/geometry';
 import { useFormatter } from '@Hooks/useStores';
+import { estimateTextWidthEm } from '@Utils/textWidth';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
@@ -24,7 +25,6 @@ const MARKER_PADDING = 7;
 
 const PERIOD_SIZE_RATIO = 0.48;
 const LINE_HEIGHT_RATIO = 1.25;
-const GLYPH_WIDTH_EM = 0.6;
 
 interface WidgetColumnProps {
   city: City;
@@ -48,11 +48,11 @@ export function WidgetColumn(props: WidgetColumnProps): ReactElement {
 
   function fitFont(
     maxSize: number,
-    glyphCount: number,
+    textWidthEm: number,
     padding = 0,
   ): { fontSize: number; lineHeight: number } {
     const availableWidth = size.width - 2 * (inset + padding) * scale;
-    const fittedSize = Math.min(maxSize * scale, availableWidth / (glyphCount * GLYPH_WIDTH_EM));
+    const fittedSize = Math.min(maxSize * scale, availableWidth / textWidthEm);
     // The system multiplies both values by `fontScale`.
     return {
       fontSize: fittedSize / fontScale,
@@ -60,8 +60,11 @@ export function WidgetColumn(props: WidgetColumnProps): ReactElement {
     };
   }
 
-  const timeFont = fitFont(timeSize, digits.length + periodSuffix.length * PERIOD_SIZE_RATIO);
-  const markerFont = fitFont(MARKER_SIZE, dayMarker.length, MARKER_PADDING);
+  const timeFont = fitFont(
+    timeSize,
+    estimateTextWidthEm(digits) + estimateTextWidthEm(periodSuffix) * PERIOD_SIZE_RATIO,
+  );
+  const markerFont = fitFont(MARKER_SIZE, estimateTextWidthEm(dayMarker), MARKER_PADDING);
   const padding = { paddingTop: TOP_INSET * scale, paddingHorizontal: inset * scale };
 
   return (
@@ -78,7 +81,7 @@ export function WidgetColumn(props: WidgetColumnProps): ReactElement {
         </View>
         <Text
           numberOfLines={1}
-          style={[styles.semibold, fitFont(nameSize, name.length), { color }]}
+          style={[styles.semibold, fitFont(nameSize, estimateTextWidthEm(name)), { color }]}
         >
           {name}
         </Text>
