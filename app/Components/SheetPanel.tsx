@@ -16,6 +16,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 export interface SheetPanelProps extends PropsWithChildren {
   isVisible: boolean;
@@ -89,6 +90,7 @@ export function SheetPanel({
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
+      <DoubleTapGuard />
     </View>
   );
 }

@@ -6,13 +6,14 @@ import type { Toast } from '@Stores/overlayStore';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
+import { DOUBLE_TAP_INTERVAL_MS } from './DoubleTapGuard';
 import { PressableSurface } from './PressableSurface';
 
 const TOAST_ICONS = { success: CircleCheck, error: CircleAlert, info: Info };
@@ -32,12 +33,20 @@ function ToastView({ toast: { kind, message, action } }: { toast: Toast }): Reac
   const insets = useSafeAreaInsets();
   const { isLargeText, transitionDurationMs } = useTheme();
   const hideToast = useOverlayStore((state) => state.hideToast);
+  const [isActionPressed, setIsActionPressed] = useState(false);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(action ? `${message}. ${action.label}` : message);
     const timer = setTimeout(hideToast, TOAST_DURATIONS_MS[kind]);
     return () => clearTimeout(timer);
   }, [kind, message, action, hideToast]);
+
+  // The toast stays long enough to receive the second tap of a double tap.
+  useEffect(() => {
+    if (!isActionPressed) return;
+    const timer = setTimeout(hideToast, DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [isActionPressed, hideToast]);
 
   return (
     <Animated.View
@@ -64,8 +73,8 @@ function ToastView({ toast: { kind, message, action } }: { toast: Toast }): Reac
         <PressableSurface
           style={styles.action}
           onPress={() => {
-            hideToast();
-            action.onPress();
+            if (!isActionPressed) action.onPress();
+            setIsActionPressed(true);
           }}
         >
           <AppText variant="label" weight="semibold" color="toastActionText">
@@ -90,7 +99,7 @@ const useStyles = createThemedStyles((colors) => ({
   messageArea: {
     flexGrow: 1,
     flexShrink: 1,
-    minHeight: 56,
+    minHeight: 64,
     gap: SPACING.medium,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.gap + 2,

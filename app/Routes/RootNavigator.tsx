@@ -1,3 +1,4 @@
+import { DoubleTapGuard } from '@Components/DoubleTapGuard';
 import { FADE_DURATION_MS } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeContext';
 import { PortalProvider } from '@gorhom/portal';
@@ -41,6 +42,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="About" component={AboutScreen} />
             {/* A native modal presentation would cover the sheets and toasts of the root view. */}
             <Stack.Group
+              screenLayout={renderGuardedScreen}
               screenOptions={{
                 animation: isReduceMotionEnabled ? 'none' : 'slide_from_bottom',
                 animationDuration: FADE_DURATION_MS,
@@ -54,6 +56,15 @@ export function RootNavigator(): ReactElement {
         </SheetUnderlay>
       </PortalProvider>
     </NavigationContainer>
+  );
+}
+
+function renderGuardedScreen({ children }: PropsWithChildren): ReactElement {
+  return (
+    <>
+      {children}
+      <DoubleTapGuard />
+    </>
   );
 }
 
