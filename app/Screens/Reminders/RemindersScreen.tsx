@@ -8,7 +8,6 @@ import { MS_PER_MINUTE } from '@Domain/duration';
 import type { ReminderStatus } from '@Domain/occurrences';
 import { groupReminders, type ReminderEntry, type ReminderGroups } from '@Domain/reminderGroups';
 import { useDeviceStore, useFormatter, useUserDataStore } from '@Hooks/useStores';
-import { useIsFocused } from '@react-navigation/native';
 import type { TabScreenProps } from '@Routes/routeParams';
 import Bell from 'lucide-react-native/icons/bell';
 import { type ReactElement, useCallback, useMemo } from 'react';
@@ -29,7 +28,6 @@ const REFLOW_TRANSITION = LinearTransition.springify();
 export function RemindersScreen({ navigation, route }: TabScreenProps<'Reminders'>): ReactElement {
   const { t, formatCountdown } = useFormatter();
   const { isLargeText, isReduceMotionEnabled } = useTheme();
-  const isFocused = useIsFocused();
   const now = useDeviceStore((state) => state.now);
   const reminders = useUserDataStore((state) => state.reminders);
   const groups = useMemo(() => groupReminders(reminders, now), [reminders, now]);
@@ -92,10 +90,7 @@ export function RemindersScreen({ navigation, route }: TabScreenProps<'Reminders
         windowSize={5}
         contentContainerStyle={styles.content}
       />
-      <ConfirmationSheet
-        reminder={isFocused ? confirmedReminder : undefined}
-        onClose={closeConfirmation}
-      />
+      <ConfirmationSheet reminder={confirmedReminder} onClose={closeConfirmation} />
     </ScreenContainer>
   );
 }
