@@ -5,6 +5,7 @@ import { getUtcInstant, getUtcWallTime, type WallTime } from '@Domain/wallTime';
 import { useFormatter } from '@Hooks/useStores';
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { DateTimePickerComponent, DateTimePickerProps } from '@Services/DateTimePicker';
+import { ignoreRejection } from '@Utils/ignoreRejection';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -17,8 +18,15 @@ function getTimeLocale(language: Language, uses24HourClock: boolean): string {
   return language === 'es' ? 'es_US' : 'en_US';
 }
 
+/** The iOS picker treats the timestamp 0 as unset and shows the current time instead of midnight. */
+const TIME_MODE_EPOCH_DAY = 1;
+
 function convertToDate(wallTime: WallTime): Date {
   return new Date(getUtcInstant(wallTime));
+}
+
+function getPickerDate({ mode }: DateTimePickerProps, wallTime: WallTime): Date {
+  return convertToDate(mode === 'time' ? { ...wallTime, epochDay: TIME_MODE_EPOCH_DAY } : wallTime);
 }
 
 function getMinimumDate({ mode, minimumEpochDay }: DateTimePickerProps): Date | undefined {
@@ -44,7 +52,7 @@ function IosDateTimePicker(props: DateTimePickerProps): ReactElement {
         <NativePicker
           mode={props.mode}
           display={isDateMode ? 'inline' : 'spinner'}
-          value={convertToDate(draft)}
+          value={getPickerDate(props, draft)}
           minimumDate={getMinimumDate(props)}
           timeZoneName={PICKER_TIME_ZONE}
           locale={isDateMode ? language : getTimeLocale(language, uses24HourClock)}
@@ -65,7 +73,7 @@ function AndroidDateTimePicker(props: DateTimePickerProps): null {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode,
-      value: convertToDate(props.value),
+      value: getPickerDate(props, props.value),
       minimumDate: getMinimumDate(props),
       timeZoneName: PICKER_TIME_ZONE,
       is24Hour: uses24HourClock,
@@ -78,7 +86,8 @@ function AndroidDateTimePicker(props: DateTimePickerProps): null {
   useEffect(() => {
     if (!isVisible) return;
     openDialog();
-    return () => void DateTimePickerAndroid.dismiss(mode);
+    // Rejects if the activity has been destroyed, which also closes the dialog.
+    return () => ignoreRejection(DateTimePickerAndroid.dismiss(mode));
   }, [isVisible, mode]);
 
   return null;
