@@ -5,6 +5,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
+  useBottomSheet,
   useBottomSheetTimingConfigs,
 } from '@gorhom/bottom-sheet';
 import { createThemedStyles } from '@Hooks/createThemedStyles';
@@ -12,7 +13,7 @@ import { useHardwareBack } from '@Hooks/useHardwareBack';
 import { useOverlayStore } from '@Hooks/useStores';
 import { type PropsWithChildren, type ReactElement, useEffect, useId, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
@@ -60,6 +61,8 @@ export function SheetPanel({
       role="dialog"
       aria-label={label}
       aria-hidden={!isTopmost}
+      // A flattened view would not receive VoiceOver's escape gesture.
+      collapsable={false}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isVisible && styles.closing]}
     >
@@ -100,16 +103,28 @@ export function SheetPanel({
 function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { close } = useBottomSheet();
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.55}
-      accessibilityLabel={t('common.close')}
-      accessibilityHint=""
+      pressBehavior="none"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       style={[style, styles.backdrop]}
-    />
+    >
+      <Pressable
+        role="button"
+        aria-label={t('common.close')}
+        onPress={() => close()}
+        // Without this handler VoiceOver taps the centre of the screen, which the sheet can cover.
+        onAccessibilityTap={() => close()}
+        style={StyleSheet.absoluteFill}
+      />
+    </BottomSheetBackdrop>
   );
 }
 

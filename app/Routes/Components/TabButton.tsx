@@ -9,7 +9,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import type { TabParamList } from '../routeParams';
 
@@ -18,6 +18,9 @@ const TABS = {
   Reminders: { icon: Bell, labelKey: 'common.tabs.reminders' },
   Settings: { icon: Settings2, labelKey: 'common.tabs.settings' },
 } as const;
+
+/** iOS has no trait for 'tab', so VoiceOver would not announce a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabButtonProps {
   tabName: keyof TabParamList;
@@ -42,7 +45,7 @@ export function TabButton({ tabName, width, isSelected, onPress }: TabButtonProp
 
   return (
     <PressableSurface
-      role="tab"
+      role={TAB_ROLE}
       aria-label={t(labelKey)}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
