@@ -4,6 +4,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@Constants/theme';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '@Constants/typography';
 import { useTheme } from '@Contexts/ThemeContext';
 import { createThemedStyles } from '@Hooks/createThemedStyles';
+import { useTextInputColors } from '@Hooks/useTextInputColors';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useRef, useState } from 'react';
@@ -22,7 +23,8 @@ interface SearchFieldProps {
 export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, colorScheme, fontScale, isLargeText } = useTheme();
+  const { fontScale, isLargeText } = useTheme();
+  const inputColors = useTextInputColors();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   // The system multiplies the font size by `fontScale`.
@@ -37,14 +39,12 @@ export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactEl
     <View style={[styles.field, isFocused && styles.focusedField]}>
       {!isLargeText && <AppIcon icon={Search} size={18} />}
       <TextInput
+        {...inputColors}
         ref={inputRef}
         testID="city-search-input"
         role="searchbox"
         aria-label={t('search.inputLabel')}
         placeholder={t('search.placeholder')}
-        placeholderTextColor={colors.secondaryText}
-        selectionColor={colors.accentText}
-        keyboardAppearance={colorScheme}
         value={query}
         maxLength={MAX_QUERY_LENGTH}
         autoFocus

@@ -4,9 +4,10 @@ import { FONT_FAMILIES, TEXT_VARIANTS } from '@Constants/typography';
 import { useTheme } from '@Contexts/ThemeContext';
 import { countCodePoints, limitEditedText } from '@Domain/textLimit';
 import { createThemedStyles } from '@Hooks/createThemedStyles';
+import { useTextInputColors } from '@Hooks/useTextInputColors';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable, TextInput, type TextInputProps, View } from 'react-native';
+import { Pressable, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useFieldStyles } from '../styles';
 
@@ -33,7 +34,8 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, colorScheme, isLargeText } = useTheme();
+  const { isLargeText } = useTheme();
+  const inputColors = useTextInputColors();
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
   const inputRef = useRef<TextInput>(null);
@@ -71,16 +73,12 @@ export function TextField({
         </View>
         <TextInput
           {...inputProps}
+          {...inputColors}
           ref={inputRef}
           aria-label={label}
           value={value}
           // A single-line input would clip its placeholder at large text.
           placeholder={isLargeText ? undefined : placeholder}
-          placeholderTextColor={colors.secondaryText}
-          cursorColor={colors.accentText}
-          // Android paints the selection in this colour without adding transparency.
-          selectionColor={Platform.OS === 'android' ? colors.accentGlow : colors.accentText}
-          keyboardAppearance={colorScheme}
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
