@@ -25,7 +25,7 @@ export function buildNotification(
   };
 }
 
-function createNativeModule(apiLevel: number) {
+export function createNotifeeModule(apiLevel: number) {
   return {
     ANDROID_API_LEVEL: apiLevel,
     addListener: jest.fn(),
@@ -56,7 +56,7 @@ export function loadNotifee(
   const { AppRegistry, DeviceEventEmitter, NativeModules, Platform } =
     jest.requireActual<typeof import('react-native')>('react-native');
   Object.defineProperties(Platform, { OS: { value: platform }, Version: { value: apiLevel } });
-  const nativeModule = createNativeModule(apiLevel);
+  const nativeModule = createNotifeeModule(apiLevel);
   NativeModules.NotifeeApiModule = nativeModule;
   const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
   const { createScheduler } =
