@@ -1,4 +1,4 @@
-import type { CalendarEvent } from '@Domain/calendarEvent';
+import type { CalendarEvent } from '@Domain/calendar/calendarEvent';
 import type { AddEventResult, CalendarWriter } from '@Services/CalendarWriter';
 import type { PermissionStatus } from '@Services/PermissionStatus';
 

@@ -4,7 +4,7 @@ import {
   EVENT_DURATION_MINUTES,
   isDailyEvent,
   splitByWeekday,
-} from '@Domain/calendarEvent';
+} from '@Domain/calendar/calendarEvent';
 import { MS_PER_MINUTE } from '@Domain/duration';
 import { resolveWallTime } from '@Domain/wallTime';
 import type { CalendarWriter } from '@Services/CalendarWriter';

@@ -3,8 +3,7 @@ import {
   type CalendarEvent,
   EVENT_DURATION_MINUTES,
   isDailyEvent,
-} from './calendarEvent';
-import { MS_PER_DAY } from './duration';
+} from './calendar/calendarEvent';
 import {
   buildComponent,
   escapeText,
@@ -13,8 +12,9 @@ import {
   getWeekdayCode,
   quoteParameter,
   serializeLines,
-} from './icsSyntax';
-import { buildTimeZoneComponent } from './icsTimeZone';
+} from './calendar/icsSyntax';
+import { buildTimeZoneComponent } from './calendar/icsTimeZone';
+import { MS_PER_DAY } from './duration';
 import type { Reminder } from './reminder';
 import { resolveWallTime } from './wallTime';
 

@@ -1,4 +1,4 @@
-import type { CalendarEvent } from '@Domain/calendarEvent';
+import type { CalendarEvent } from '@Domain/calendar/calendarEvent';
 
 import type { PermissionStatus } from './PermissionStatus';
 

@@ -5,13 +5,19 @@ import { createUserDataActions, type UserDataActions } from '@Stores/userDataAct
 import type { Unsubscribe } from '@Utils/emitter';
 import type { i18n as I18n } from 'i18next';
 
+import { createCityRepository } from './cityDatabase/createCityRepository';
 import type { CityRepository } from './CityRepository';
-import { createCityRepository } from './createCityRepository';
-import { createLocationCoordinator, type LocationCoordinator } from './locationCoordinator';
-import { createRecordRepository } from './recordRepository';
-import { createScheduleCoordinator, type ScheduleCoordinator } from './scheduleCoordinator';
+import {
+  createLocationCoordinator,
+  type LocationCoordinator,
+} from './location/locationCoordinator';
+import {
+  createScheduleCoordinator,
+  type ScheduleCoordinator,
+} from './schedule/scheduleCoordinator';
 import type { Services } from './Services';
-import { createSyncCoordinator, type SyncCoordinator } from './syncCoordinator';
+import { createSyncCoordinator, type SyncCoordinator } from './sync/syncCoordinator';
+import { createRecordRepository } from './userDatabase/recordRepository';
 import { createWidgetCoordinator } from './widgetCoordinator';
 
 /** The stores, repositories and coordinators built on one Services object. It needs no React. */

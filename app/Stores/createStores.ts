@@ -1,7 +1,7 @@
 import type { CityRepository } from '@Services/CityRepository';
 import type { DeviceEnvironment } from '@Services/DeviceEnvironment';
 import type { KeyValueStorage } from '@Services/KeyValueStorage';
-import type { RecordRepository } from '@Services/recordRepository';
+import type { RecordRepository } from '@Services/userDatabase/recordRepository';
 import type { i18n as I18n } from 'i18next';
 
 import { type CityStore, createCityStore } from './cityStore';

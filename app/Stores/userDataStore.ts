@@ -1,7 +1,7 @@
 import type { Reminder } from '@Domain/reminder';
 import { compareSavedCities, type SavedCity } from '@Domain/savedCity';
 import { getRecordKey, type RecordChanges, type UserRecordMap } from '@Domain/userRecord';
-import type { RecordRepository } from '@Services/recordRepository';
+import type { RecordRepository } from '@Services/userDatabase/recordRepository';
 import { createSerialQueue } from '@Utils/serialQueue';
 import { withTimeout } from '@Utils/withTimeout';
 import { createStore, type StoreApi } from 'zustand/vanilla';

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { getCompactText } from '@Domain/searchText';
+import { getCompactText } from '@Domain/search/searchText';
 import { COORDINATE_SCALE } from '@Services/cityDatabase/cityQueries';
 import type { SqlValue } from '@Services/SqlDatabase';
 import initSqlJs, { type Database } from 'sql.js';

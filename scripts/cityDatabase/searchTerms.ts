@@ -1,4 +1,4 @@
-import { APOSTROPHE_PATTERN, getCompactText, getSearchWords } from '@Domain/searchText';
+import { APOSTROPHE_PATTERN, getCompactText, getSearchWords } from '@Domain/search/searchText';
 
 import type { SourceCity } from './sourceData';
 

@@ -1,5 +1,5 @@
 import { buildZoneLocation } from '@Domain/city';
-import { getCompactText } from '@Domain/searchText';
+import { getCompactText } from '@Domain/search/searchText';
 import moment from 'moment-timezone';
 
 import type { SourceCity } from './sourceData';

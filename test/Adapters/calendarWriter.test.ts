@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { createCalendarWriter } from '@Adapters/calendarWriter';
-import { buildCalendarEvent } from '@Domain/calendarEvent';
+import { buildCalendarEvent } from '@Domain/calendar/calendarEvent';
 import type { Reminder } from '@Domain/reminder';
 import { requireNativeModule } from 'expo-modules-core';
 import { Platform } from 'react-native';

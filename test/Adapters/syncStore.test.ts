@@ -4,8 +4,8 @@ import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { Platform, TurboModuleRegistry } from 'react-native';
 
 import { buildReminder, buildSavedCity } from '../support/builders';
-import { launchSyncApp } from '../support/createSyncDevice';
 import { createTestDevice } from '../support/createTestDevice';
+import { launchSyncApp } from '../support/launchSyncApp';
 
 // The library's JavaScript runs unchanged on these two native modules.
 jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {

@@ -1,4 +1,4 @@
-import { buildCalendarEvent } from '@Domain/calendarEvent';
+import { buildCalendarEvent } from '@Domain/calendar/calendarEvent';
 import type { Reminder } from '@Domain/reminder';
 import { recordAddedEvent, wasEventAdded } from '@Services/calendarHistory';
 
@@ -50,8 +50,9 @@ it('treats another date of a one-time reminder as another event', () => {
 it('drops the oldest of more than 200 events', () => {
   const storage = createStorageWithEvent();
 
-  for (let index = 0; index < 200; index += 1)
+  for (let index = 0; index < 200; index += 1) {
     recordAddedEvent(storage, buildEvent({ title: `Call ${index}` }));
+  }
 
   expect(wasEventAdded(storage, buildEvent())).toBe(false);
   expect(wasEventAdded(storage, buildEvent({ title: 'Call 0' }))).toBe(true);

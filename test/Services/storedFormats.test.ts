@@ -3,8 +3,8 @@ import { join } from 'node:path';
 
 import { FakeSyncStore } from '../../dev/FakeSyncStore';
 import syncPayloads from '../fixtures/syncPayload.v1.json';
-import { createSyncApp, launchSyncApp } from '../support/createSyncDevice';
 import { createTestDevice, openTestDatabase } from '../support/createTestDevice';
+import { createSyncApp, launchSyncApp } from '../support/launchSyncApp';
 
 // Both fixtures hold this data as version 1 stores it. Never regenerate them.
 const EXPECTED_STATE = {

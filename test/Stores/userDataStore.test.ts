@@ -1,4 +1,4 @@
-import { createRecordRepository } from '@Services/recordRepository';
+import { createRecordRepository } from '@Services/userDatabase/recordRepository';
 import { createUserDataStore } from '@Stores/userDataStore';
 import { SERVICE_TIMEOUT_MS } from '@Utils/withTimeout';
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createCityRepository } from '@Services/createCityRepository';
+import { createCityRepository } from '@Services/cityDatabase/createCityRepository';
 
 import { openTestDatabase } from './createTestDevice';
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createI18n } from '@Locales/i18n';
 import type { CityRepository } from '@Services/CityRepository';
 import type { DeviceSettings } from '@Services/DeviceEnvironment';
-import { createRecordRepository } from '@Services/recordRepository';
+import { createRecordRepository } from '@Services/userDatabase/recordRepository';
 import { createStores } from '@Stores/createStores';
 import { refreshDeviceStore } from '@Stores/deviceStore';
 import { createUserDataActions } from '@Stores/userDataActions';

@@ -1,7 +1,7 @@
 import type { Reminder } from '@Domain/reminder';
 import type { CityRepository } from '@Services/CityRepository';
 import type { PermissionStatus } from '@Services/PermissionStatus';
-import { createScheduleCoordinator } from '@Services/scheduleCoordinator';
+import { createScheduleCoordinator } from '@Services/schedule/scheduleCoordinator';
 
 import { FakeScheduler } from '../FakeScheduler';
 import { buildReminder } from './builders';

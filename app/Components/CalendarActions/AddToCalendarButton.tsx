@@ -1,7 +1,7 @@
 import { Button } from '@Components/Button';
 import { ConfirmSheet } from '@Components/ConfirmSheet';
 import { useServices } from '@Contexts/RuntimeContext';
-import { buildCalendarEvent, type CalendarEvent } from '@Domain/calendarEvent';
+import { buildCalendarEvent, type CalendarEvent } from '@Domain/calendar/calendarEvent';
 import { useToast } from '@Hooks/useToast';
 import { recordAddedEvent, wasEventAdded } from '@Services/calendarHistory';
 import type { AddEventResult } from '@Services/CalendarWriter';

@@ -1,11 +1,11 @@
 import { type City, UTC_CITY } from '@Domain/city';
-import { getSearchWords } from '@Domain/searchText';
+import { getSearchWords } from '@Domain/search/searchText';
 import {
   isUtcQuery,
   matchAbbreviation,
   MAX_ABBREVIATION_CITY_COUNT,
   selectAbbreviationCities,
-} from '@Domain/zoneAbbreviation';
+} from '@Domain/search/zoneAbbreviation';
 
 import type { CitySearchResult } from '../CityRepository';
 import type { SqlStatement } from '../SqlDatabase';

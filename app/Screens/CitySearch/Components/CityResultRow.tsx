@@ -9,7 +9,7 @@ import { useTheme } from '@Contexts/ThemeContext';
 import type { City } from '@Domain/city';
 import { getCityClock } from '@Domain/clock';
 import type { Language } from '@Domain/language';
-import { getCompactText } from '@Domain/searchText';
+import { getCompactText } from '@Domain/search/searchText';
 import { createThemedStyles } from '@Hooks/createThemedStyles';
 import { useDeviceStore, useFormatter } from '@Hooks/useStores';
 import type { CitySearchResult } from '@Services/CityRepository';

@@ -1,6 +1,6 @@
 import { AppText } from '@Components/AppText';
 import { FONT_FAMILIES } from '@Constants/typography';
-import { splitByMatches } from '@Domain/matchHighlight';
+import { splitByMatches } from '@Domain/search/matchHighlight';
 import { createThemedStyles } from '@Hooks/createThemedStyles';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
