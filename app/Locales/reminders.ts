@@ -35,6 +35,10 @@ export const reminders = defineMessages({
         message: 'They are saved, but the phone didn’t accept them.',
         action: 'Retry',
       },
+      overLimit: {
+        title: 'Only the next {{limit}} are scheduled',
+        message: 'Open Noonward regularly so that the later reminders ring too.',
+      },
       invalidRecords: {
         title: 'Some items can’t be read',
         message: 'They are kept on this phone. Updating Noonward may bring them back.',
@@ -90,6 +94,10 @@ export const reminders = defineMessages({
         title: 'Не все напоминания сработают',
         message: 'Они сохранены, но телефон их не принял.',
         action: 'Повторить',
+      },
+      overLimit: {
+        title: 'Запланированы ближайшие {{limit}}',
+        message: 'Регулярно открывайте Noonward, чтобы сработали и остальные напоминания.',
       },
       invalidRecords: {
         title: 'Часть записей не читается',
@@ -155,6 +163,10 @@ export const reminders = defineMessages({
         message: 'Están guardados, pero el teléfono no los aceptó.',
         action: 'Reintentar',
       },
+      overLimit: {
+        title: 'Solo se programan los {{limit}} próximos',
+        message: 'Abre Noonward a menudo para que también suenen los avisos posteriores.',
+      },
       invalidRecords: {
         title: 'Hay elementos ilegibles',
         message: 'Siguen en este teléfono. Actualizar Noonward podría recuperarlos.',
@@ -211,6 +223,10 @@ export const reminders = defineMessages({
         title: 'Des rappels risquent de ne pas sonner',
         message: 'Ils sont enregistrés, mais le téléphone les a refusés.',
         action: 'Réessayer',
+      },
+      overLimit: {
+        title: 'Seuls les {{limit}} prochains sont programmés',
+        message: 'Ouvrez Noonward régulièrement pour que les rappels suivants sonnent aussi.',
       },
       invalidRecords: {
         title: 'Des éléments sont illisibles',

@@ -89,6 +89,7 @@ export function CitySearchScreen(screenProps: StackScreenProps<'CitySearch'>): R
           keyExtractor={({ city }) => String(city.id)}
           renderItem={renderResult}
           initialNumToRender={INITIAL_ROW_COUNT}
+          windowSize={5}
           keyboardShouldPersistTaps="handled"
           onScrollBeginDrag={Keyboard.dismiss}
           ListHeaderComponent={listHeader}

@@ -70,7 +70,7 @@ export function RemindersScreen({ navigation, route }: TabScreenProps<'Reminders
         ListHeaderComponent={
           <>
             {isLargeText && <View style={styles.scrollingHeader}>{header}</View>}
-            <DeliveryBanners hasActiveReminder={groups.active.length > 0} />
+            <DeliveryBanners activeCount={groups.active.length} />
           </>
         }
         ListEmptyComponent={

@@ -1,4 +1,5 @@
 import { Banner } from '@Components/Banner';
+import { InvalidRecordsBanner } from '@Components/InvalidRecordsBanner';
 import { useCityStore, useDeviceStore, useFormatter } from '@Hooks/useStores';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -28,6 +29,7 @@ export function ClocksBanners(): ReactElement {
           message={t('clocks.unknownZone.message', { zone: userTimeZone })}
         />
       )}
+      <InvalidRecordsBanner />
     </>
   );
 }

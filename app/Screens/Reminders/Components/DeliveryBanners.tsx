@@ -1,7 +1,9 @@
 import { Banner } from '@Components/Banner';
+import { InvalidRecordsBanner } from '@Components/InvalidRecordsBanner';
 import { SPACING } from '@Constants/theme';
 import { useRuntime } from '@Contexts/RuntimeContext';
-import { useDeliveryStore, useUserDataStore } from '@Hooks/useStores';
+import { MAX_PENDING_NOTIFICATIONS } from '@Domain/schedulePlan';
+import { useDeliveryStore } from '@Hooks/useStores';
 import { useToast } from '@Hooks/useToast';
 import type { DeliveryState } from '@Stores/deliveryStore';
 import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
@@ -21,17 +23,12 @@ const PROBLEM_ICONS = {
 
 type DeliveryProblem = keyof typeof PROBLEM_ICONS;
 
-/** Shows the most serious reason why a reminder might not ring, and any unreadable records. */
-export function DeliveryBanners({
-  hasActiveReminder,
-}: {
-  hasActiveReminder: boolean;
-}): ReactElement {
+/** Shows the reasons why a reminder might not ring. */
+export function DeliveryBanners({ activeCount }: { activeCount: number }): ReactElement {
   const { t } = useTranslation();
   const { services, scheduleCoordinator } = useRuntime();
   const { attemptOpen } = useToast();
-  const problem = useDeliveryStore((state) => getDeliveryProblem(state, hasActiveReminder));
-  const hasInvalidRecords = useUserDataStore((state) => state.invalidRecordCount > 0);
+  const problem = useDeliveryStore((state) => getDeliveryProblem(state, activeCount > 0));
 
   const remedies: Record<DeliveryProblem, () => unknown> = {
     denied: () => attemptOpen(() => services.deviceEnvironment.openSystemSettings()),
@@ -50,13 +47,14 @@ export function DeliveryBanners({
           action={{ label: t(`reminders.banners.${problem}.action`), onPress: remedies[problem] }}
         />
       )}
-      {hasInvalidRecords && (
+      {activeCount > MAX_PENDING_NOTIFICATIONS && (
         <Banner
-          icon={TriangleAlert}
-          title={t('reminders.banners.invalidRecords.title')}
-          message={t('reminders.banners.invalidRecords.message')}
+          icon={BellRing}
+          title={t('reminders.banners.overLimit.title', { limit: MAX_PENDING_NOTIFICATIONS })}
+          message={t('reminders.banners.overLimit.message')}
         />
       )}
+      <InvalidRecordsBanner />
     </View>
   );
 }

@@ -1,0 +1,11 @@
+import { buildReminder } from '../test/support/builders';
+import { expect, openApp, openTab, saveReminders, test } from './support/preview';
+
+test('a banner reports more active reminders than notification slots', async ({ page }) => {
+  await openApp(page, { scenario: 'full' });
+  await openTab(page, 'Reminders');
+
+  await saveReminders(page, [buildReminder()]);
+
+  await expect(page.getByRole('alert')).toContainText('Only the next 60 are scheduled');
+});
