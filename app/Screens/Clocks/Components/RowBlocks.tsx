@@ -10,7 +10,7 @@ import { getTimeWidth } from '@Domain/sky/rowFit';
 import { useFormatter } from '@Hooks/useStores';
 import { preventLineBreaks } from '@Locales/formatter';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -20,21 +20,22 @@ import { RowTime } from './RowTime';
 
 const AnimatedText = Animated.createAnimatedComponent(AppText);
 
+/** Blocks take the colour instead of the phase, so that a change from dusk to night skips them. */
 interface BlockProps {
-  phase: DayPhase;
+  textColor: string;
   isStacked: boolean;
   measureBlock: MeasureBlock;
 }
 
-export function NameBlock({
+export const NameBlock = memo(function NameBlock({
   name,
   scale,
   countryCode,
-  phase,
+  textColor,
   isStacked,
   measureBlock,
 }: BlockProps & { name: string; scale: number; countryCode: string | null }): ReactElement {
-  const textStyle = useSkyTextStyle(phase);
+  const textStyle = useSkyTextStyle(textColor);
   const { fontSize, lineHeight } = TEXT_VARIANTS.city;
   const scaledStyle = { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
   return (
@@ -42,31 +43,31 @@ export function NameBlock({
       style={[styles.name, isStacked && styles.wrapping]}
       onLayout={(event) => measureBlock('name', event)}
     >
-      <Flag countryCode={countryCode} size={20} globeColor={textStyle.color} />
+      <Flag countryCode={countryCode} size={20} globeColor={textColor} />
       <AnimatedText variant="city" style={[styles.shrinking, scale < 1 && scaledStyle, textStyle]}>
         {name}
       </AnimatedText>
     </View>
   );
-}
+});
 
-export function DetailsBlock({
+export const DetailsBlock = memo(function DetailsBlock({
   icon: Icon,
   caption,
   offsetLabel,
-  phase,
+  textColor,
   isStacked,
   measureBlock,
 }: BlockProps & { icon?: LucideIcon; caption: string; offsetLabel: string | null }): ReactElement {
   const { iconScale, screenWidth } = useTheme();
-  const textStyle = useSkyTextStyle(phase);
+  const textStyle = useSkyTextStyle(textColor);
   const widthBesideIcon = screenWidth - 6 * SPACING.gutter;
   return (
     <View
       style={[styles.details, isStacked && styles.constrained]}
       onLayout={(event) => measureBlock('details', event)}
     >
-      {Icon && <Icon size={13 * iconScale} color={textStyle.color} />}
+      {Icon && <Icon size={13 * iconScale} color={textColor} />}
       <AnimatedText
         variant="secondary"
         weight="medium"
@@ -80,12 +81,16 @@ export function DetailsBlock({
       </AnimatedText>
     </View>
   );
-}
+});
 
-export function TimeBlock({ phase, isStacked, measureBlock }: BlockProps): ReactElement {
+export const TimeBlock = memo(function TimeBlock({
+  textColor,
+  isStacked,
+  measureBlock,
+}: BlockProps): ReactElement {
   const { fontScale } = useTheme();
   const { uses24HourClock } = useFormatter();
-  const textStyle = useSkyTextStyle(phase);
+  const textStyle = useSkyTextStyle(textColor);
   // A constant width keeps the other blocks and the sun still while the digits change.
   const minWidth = getTimeWidth(uses24HourClock) * fontScale;
   return (
@@ -96,17 +101,18 @@ export function TimeBlock({ phase, isStacked, measureBlock }: BlockProps): React
       <RowTime style={textStyle} />
     </View>
   );
-}
+});
 
 export function PhaseBlock({
   dayDifference,
   phase,
+  textColor,
   isStacked,
   measureBlock,
-}: BlockProps & { dayDifference: number }): ReactElement {
+}: BlockProps & { dayDifference: number; phase: DayPhase }): ReactElement {
   const { iconScale } = useTheme();
   const formatter = useFormatter();
-  const textStyle = useSkyTextStyle(phase);
+  const textStyle = useSkyTextStyle(textColor);
   return (
     <View
       style={[styles.phase, isStacked && styles.wrapping]}
@@ -116,7 +122,7 @@ export function PhaseBlock({
         <SkyPill phase={phase} label={formatter.formatDayDifference(dayDifference)} />
       )}
       <View style={[styles.details, isStacked && styles.wrapping]}>
-        <PhaseIcon phase={phase} color={textStyle.color} size={16 * iconScale} />
+        <PhaseIcon phase={phase} color={textColor} size={16 * iconScale} />
         <AnimatedText variant="secondary" weight="medium" style={textStyle}>
           {formatter.formatPhase(phase)}
         </AnimatedText>

@@ -1,5 +1,6 @@
 import { SPACING } from '@Constants/theme';
 import type { DayPhase } from '@Domain/dayPhase';
+import { getSkyTextColor } from '@Domain/sky/skyColors';
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -33,7 +34,7 @@ export const RowText = memo(function RowText({
   measureBlock,
 }: RowTextProps): ReactElement {
   const isStacked = nameScale === null;
-  const blockProps = { phase, isStacked, measureBlock };
+  const blockProps = { textColor: getSkyTextColor(phase), isStacked, measureBlock };
   const nameBlock = (
     <NameBlock name={name} scale={nameScale ?? 1} countryCode={countryCode} {...blockProps} />
   );
@@ -41,7 +42,7 @@ export const RowText = memo(function RowText({
     <DetailsBlock icon={captionIcon} caption={caption} offsetLabel={offsetLabel} {...blockProps} />
   );
   const timeBlock = <TimeBlock {...blockProps} />;
-  const phaseBlock = <PhaseBlock dayDifference={dayDifference} {...blockProps} />;
+  const phaseBlock = <PhaseBlock phase={phase} dayDifference={dayDifference} {...blockProps} />;
 
   if (isStacked) {
     return (

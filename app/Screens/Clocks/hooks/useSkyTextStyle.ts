@@ -1,7 +1,5 @@
 import { SKY_CROSSFADE_DURATION_MS } from '@Constants/skyPalette';
 import { useTheme } from '@Contexts/ThemeContext';
-import type { DayPhase } from '@Domain/dayPhase';
-import { getSkyTextColor } from '@Domain/sky/skyColors';
 import { useMemo } from 'react';
 
 export interface SkyTextStyle {
@@ -11,14 +9,14 @@ export interface SkyTextStyle {
 }
 
 /** Returns the style of animated text whose colour crossfades with the sky behind it. */
-export function useSkyTextStyle(phase: DayPhase): SkyTextStyle {
+export function useSkyTextStyle(color: string): SkyTextStyle {
   const { isReduceMotionEnabled } = useTheme();
   return useMemo(
     () => ({
-      color: getSkyTextColor(phase),
+      color,
       transitionProperty: isReduceMotionEnabled ? 'none' : 'color',
       transitionDuration: SKY_CROSSFADE_DURATION_MS,
     }),
-    [phase, isReduceMotionEnabled],
+    [color, isReduceMotionEnabled],
   );
 }
