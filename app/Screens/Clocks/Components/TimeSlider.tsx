@@ -4,7 +4,7 @@ import { MAX_STEP_INDEX } from '@Domain/timeShift';
 import { createThemedStyles } from '@Hooks/createThemedStyles';
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+import { type AccessibilityActionEvent, Platform, StyleSheet, View } from 'react-native';
 
 import { getStepX, SliderTrack, THUMB_SIZE } from './SliderTrack';
 
@@ -18,6 +18,8 @@ interface TimeSliderProps {
   onStepChange(stepIndex: number): void;
 }
 
+/** The intrinsic height of Android's SeekBar, which no style of the library changes. */
+const ANDROID_SEEK_BAR_HEIGHT = 18;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A transparent system slider handles the touches above our own track and thumb. */
@@ -51,7 +53,7 @@ export function TimeSlider({
     >
       <SliderTrack width={width} daytimeRanges={daytimeRanges} />
       <View style={[styles.thumb, { transform: [{ translateX: getStepX(stepIndex, width) }] }]} />
-      <View aria-hidden style={StyleSheet.absoluteFill}>
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.touchArea]}>
         <Slider
           value={stepIndex}
           maximumValue={MAX_STEP_INDEX}
@@ -71,7 +73,16 @@ export function TimeSlider({
 
 const useStyles = createThemedStyles((colors) => ({
   container: { height: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  systemSlider: { height: MIN_TOUCH_SIZE },
+  // Clips the scaled slider, which would otherwise take touches from the buttons above.
+  touchArea: { overflow: 'hidden' },
+  systemSlider: {
+    height: MIN_TOUCH_SIZE,
+    // Android delivers touches to a transparent view; iOS does not.
+    ...(Platform.OS === 'android' && {
+      opacity: 0,
+      transform: [{ scaleY: MIN_TOUCH_SIZE / ANDROID_SEEK_BAR_HEIGHT }],
+    }),
+  },
   thumb: {
     position: 'absolute',
     top: (MIN_TOUCH_SIZE - THUMB_SIZE) / 2,
