@@ -4,7 +4,9 @@ import { createEmitter, type Unsubscribe } from '@Utils/emitter';
 
 import { FakeCloudAccount } from './FakeCloudAccount';
 
-export type FakeSyncMode = 'ok' | 'slow' | 'offline' | 'refused';
+export const SYNC_MODES = ['ok', 'slow', 'offline', 'refused'] as const;
+
+type FakeSyncMode = (typeof SYNC_MODES)[number];
 type RequestName = 'pullRecords' | 'pushRecords' | 'purgeRecords';
 
 const SLOW_REQUEST_DELAY_MS = 3000;
@@ -68,7 +70,7 @@ export class FakeSyncStore implements SyncStore {
     this.failureCounts.set(requestName, requestCount);
   }
 
-  /** Makes the account refuse new keys. */
+  /** Makes the account reject new keys. */
   fillQuota(): void {
     this.account.maxKeyCount = this.account.payloads.size;
   }

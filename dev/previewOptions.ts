@@ -1,8 +1,8 @@
 import type { DeviceSettings } from '@Services/DeviceEnvironment';
+import { PERMISSION_STATUSES } from '@Services/PermissionStatus';
 import * as z from 'zod/mini';
 
-export const PERMISSION_STATUSES = ['granted', 'denied', 'unknown'] as const;
-export const SYNC_MODES = ['ok', 'slow', 'offline', 'refused'] as const;
+import { SYNC_MODES } from './FakeSyncStore';
 
 const permissionSchema = z._default(z.enum(PERMISSION_STATUSES), 'unknown');
 

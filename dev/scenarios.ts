@@ -1,3 +1,4 @@
+import { MINUTES_PER_HOUR } from '@Domain/duration';
 import type { ReminderContent } from '@Domain/reminder';
 import { formatIsoTime } from '@Domain/wallTime';
 import type { Runtime } from '@Services/runtime';
@@ -86,7 +87,7 @@ async function seedFullScenario({ actions, cityRepository }: Runtime): Promise<v
   for (let index = 0; index < FULL_REMINDER_COUNT; index += 1) {
     const { id: cityId, timeZone, names } = cities[index % cities.length]!;
     const title = `Check-in ${index + 1} with ${names.en}`;
-    const time = formatIsoTime(6 * 60 + index * 15);
+    const time = formatIsoTime(6 * MINUTES_PER_HOUR + index * 15);
     await actions.saveReminder(
       `check-in-${index}`,
       { ...BASE_REMINDER, cityId, timeZone, title, time },

@@ -166,7 +166,7 @@ test.describe('the device clock moves backwards', () => {
     await getTextbox(page, 'Title').fill('Retro');
     await pressButton(page, 'Save');
     await getReminderCard(page, 'Retro').waitFor();
-    await page.evaluate(() => window.preview.runtime.syncCoordinator.syncNow());
+    await page.evaluate(() => window.preview.runtime.syncCoordinator.syncRecords());
 
     expect(await getStoredReminders(page)).toMatchObject([{ title: 'Retro' }]);
   });

@@ -102,7 +102,7 @@ test.describe('sync', () => {
       window.preview.services.syncStore.failNextRequests('pullRecords', Infinity);
       // Each failure doubles the automatic retry delay, so only the button can end this state.
       for (let index = 0; index < 8; index += 1) {
-        await window.preview.runtime.syncCoordinator.syncNow();
+        await window.preview.runtime.syncCoordinator.syncRecords();
       }
       window.preview.services.syncStore.failNextRequests('pullRecords', 0);
     });

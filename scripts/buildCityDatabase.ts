@@ -1,10 +1,10 @@
 import { writeFileSync } from 'node:fs';
-import path from 'node:path';
 
 import { buildDatabaseFile, computeDatabaseVersion } from './cityDatabase/databaseFile';
+import { resolveProjectPath } from './projectFiles';
 
-const DATABASE_PATH = path.join(__dirname, '../assets/cities.db');
-const VERSION_MODULE_PATH = path.join(__dirname, '../app/Constants/cityDatabase.ts');
+const DATABASE_PATH = resolveProjectPath('assets/cities.db');
+const VERSION_MODULE_PATH = resolveProjectPath('app/Constants/cityDatabase.ts');
 
 async function writeCityDatabase(): Promise<void> {
   const fileContent = await buildDatabaseFile();

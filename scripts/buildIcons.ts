@@ -13,11 +13,12 @@ import {
   drawSunClockGlyph,
   type IconColors,
   LIGHT_ICON_COLORS,
-  scaleAroundCenter,
+  scaleElementsAroundCenter,
   TINTED_ICON_COLORS,
 } from './icons/artwork';
+import { resolveProjectPath } from './projectFiles';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/images');
+const OUTPUT_DIRECTORY = resolveProjectPath('assets/images');
 
 /** Android launchers show the central 72 dp of a 108 dp adaptive icon. */
 const ADAPTIVE_SCALE = 72 / 108;
@@ -33,19 +34,22 @@ const IMAGES: Record<string, { size: number; elements: string }> = {
   'icon-tinted': { size: 1024, elements: drawIcon(TINTED_ICON_COLORS) },
   'adaptive-background': {
     size: 432,
-    elements: scaleAroundCenter(drawSky(LIGHT_ICON_COLORS), ADAPTIVE_SCALE),
+    elements: scaleElementsAroundCenter(drawSky(LIGHT_ICON_COLORS), ADAPTIVE_SCALE),
   },
   'adaptive-foreground': {
     size: 432,
-    elements: scaleAroundCenter(
+    elements: scaleElementsAroundCenter(
       drawSunClock(LIGHT_ICON_COLORS) + drawSkyline(LIGHT_ICON_COLORS),
       ADAPTIVE_SCALE,
     ),
   },
-  'adaptive-monochrome': { size: 432, elements: scaleAroundCenter(drawSunClockGlyph(), 0.6) },
+  'adaptive-monochrome': {
+    size: 432,
+    elements: scaleElementsAroundCenter(drawSunClockGlyph(), 0.6),
+  },
   splash: { size: 512, elements: drawSplashIcon(LIGHT_ICON_COLORS) },
   'splash-dark': { size: 512, elements: drawSplashIcon(DARK_ICON_COLORS) },
-  'notification-icon': { size: 96, elements: scaleAroundCenter(drawSunClockGlyph(), 1.25) },
+  'notification-icon': { size: 96, elements: scaleElementsAroundCenter(drawSunClockGlyph(), 1.25) },
   'shortcut-new-reminder': { size: 432, elements: drawShortcutIcon(BELL_PATH) },
   'shortcut-add-city': { size: 432, elements: drawShortcutIcon(GLOBE_PATH) },
 };
@@ -64,7 +68,7 @@ function drawShortcutIcon(pathData: string): string {
   const glyph = `
     <path d="${pathData}" transform="scale(${CANVAS_SIZE / 24})" fill="none" stroke-width="1.8"
       stroke="${THEME_COLORS.light.onAccent}" stroke-linecap="round" stroke-linejoin="round"/>`;
-  return scaleAroundCenter(glyph, 0.4);
+  return scaleElementsAroundCenter(glyph, 0.4);
 }
 
 async function buildIcons(): Promise<void> {

@@ -1,15 +1,16 @@
 import { writeFileSync } from 'node:fs';
-import path from 'node:path';
 
 import { format } from 'prettier';
 
 import { buildLicenseNotices } from './licenses/licenseNotices';
+import { resolveProjectPath } from './projectFiles';
 
-const OUTPUT_PATH = path.join(__dirname, '../app/Screens/About/licenseNotices.json');
+const OUTPUT_PATH = resolveProjectPath('app/Screens/About/licenseNotices.json');
 
-void format(JSON.stringify(buildLicenseNotices()), { parser: 'json', printWidth: 100 }).then(
-  (json) => {
-    writeFileSync(OUTPUT_PATH, json);
-    console.log(`Wrote ${OUTPUT_PATH}`);
-  },
-);
+async function writeLicenseNotices(): Promise<void> {
+  const json = JSON.stringify(buildLicenseNotices());
+  writeFileSync(OUTPUT_PATH, await format(json, { parser: 'json', printWidth: 100 }));
+  console.log(`Wrote ${OUTPUT_PATH}`);
+}
+
+void writeLicenseNotices();

@@ -7,7 +7,7 @@ import type {
 } from '@Services/Scheduler';
 import { createEmitter } from '@Utils/emitter';
 
-export type SchedulerWriteCall =
+type SchedulerWriteCall =
   | { method: 'scheduleOccurrences'; notifications: ReminderNotification[] }
   | { method: 'cancelNotifications'; ids: string[] };
 

@@ -3,7 +3,7 @@ import {
   detachGapOccurrence,
   EVENT_DURATION_MINUTES,
   isDailyEvent,
-  splitByWeekday,
+  splitEventByWeekday,
 } from '@Domain/calendar/calendarEvent';
 import { MS_PER_MINUTE } from '@Domain/duration';
 import { resolveWallTime } from '@Domain/wallTime';
@@ -35,7 +35,7 @@ export function createCalendarWriter(): CalendarWriter {
       const calendar = isIos ? findIosCalendar() : await findAndroidCalendar();
       if (!calendar) return 'noWritableCalendar';
       // On Android expo-calendar ignores `daysOfTheWeek` and repeats on the weekday of the start.
-      const series = isIos ? [event] : splitByWeekday(event);
+      const series = isIos ? [event] : splitEventByWeekday(event);
       await createEvents(calendar, series.flatMap(detachGapOccurrence));
       return 'added';
     },

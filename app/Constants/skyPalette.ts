@@ -3,13 +3,13 @@ import type { DayPhase } from '@Domain/dayPhase';
 /** The zenith, middle and horizon colours of a sky. */
 export type GradientStops = readonly [string, string, string];
 
-export interface SkyKeyframe {
+interface SkyKeyframe {
   /** Night continues past midnight, so its hours run from 21 to 29. */
   hour: number;
   stops: GradientStops;
 }
 
-export interface PhasePalette {
+interface PhasePalette {
   textColor: string;
   /** The label of a pill that is filled with `textColor`. */
   inverseTextColor: string;

@@ -70,15 +70,6 @@ export const PRESSED_OPACITY = 0.65;
 export const DISABLED_OPACITY = 0.45;
 export const FADE_DURATION_MS = 300;
 
-const LARGE_TEXT_SCALE = 1.3;
-/** The narrowest screen, in points divided by the font scale, that fits side-by-side layouts. */
-const MIN_INLINE_WIDTH = 290;
-
-/** True if rows, cards, segmented controls and button pairs must stack vertically. */
-export function isLargeTextLayout(fontScale: number, screenWidth: number): boolean {
-  return fontScale > LARGE_TEXT_SCALE || screenWidth / fontScale < MIN_INLINE_WIDTH;
-}
-
 /** The height by which the tab bar's "+" button extends over the screen above it. */
 export const TAB_BAR_OVERHANG = 16;
 

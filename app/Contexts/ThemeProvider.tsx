@@ -1,10 +1,6 @@
-import {
-  FADE_DURATION_MS,
-  isLargeTextLayout,
-  resolveColorScheme,
-  THEME_COLORS,
-} from '@Constants/theme';
+import { FADE_DURATION_MS, resolveColorScheme, THEME_COLORS } from '@Constants/theme';
 import { useDeviceStore, useSettingsStore } from '@Hooks/useStores';
+import { isLargeTextLayout } from '@Utils/largeTextLayout';
 import { type PropsWithChildren, type ReactElement, useEffect, useMemo } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 

@@ -3,7 +3,7 @@ import { MINUTES_PER_DAY, MS_PER_MINUTE } from './duration';
 import { getStepOffsetMinutes, MAX_STEP_INDEX } from './timeShift';
 import { getWallTime } from './wallTime';
 
-/** How convenient one slider step is for a list of cities. */
+/** The measures by which `findBestStep` ranks one slider step for a list of cities. */
 export interface StepScore {
   stepIndex: number;
   instant: number;
@@ -58,7 +58,7 @@ export function getDaytimeRanges(scores: readonly StepScore[]): StepRange[] {
   return ranges;
 }
 
-/** Returns the most convenient step from `now` on, or null if every step is in the past. */
+/** Returns the highest-ranked step from `now` on, or null if every step is in the past. */
 export function findBestStep(scores: readonly StepScore[], now: number): StepScore | null {
   return scores.filter(({ instant }) => instant >= now).sort(compareStepScores)[0] ?? null;
 }

@@ -23,7 +23,7 @@ export interface City extends ClockLocation {
 /** UTC is saved and synced like a city. Its id is below every id of the city database. */
 export const UTC_CITY: City = {
   id: 1,
-  names: repeatForAllLanguages('UTC'),
+  names: buildUniformNames('UTC'),
   countryCode: null,
   countryNames: {
     en: 'Universal time',
@@ -49,9 +49,9 @@ export function buildZoneLocation(timeZone: string): ClockLocation {
   const name = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
   return {
     id: null,
-    names: repeatForAllLanguages(name),
+    names: buildUniformNames(name),
     countryCode: null,
-    countryNames: repeatForAllLanguages(''),
+    countryNames: buildUniformNames(''),
     population: 0,
     timeZone,
   };
@@ -66,6 +66,6 @@ export function resolveLocation(
   return city ?? buildZoneLocation(timeZone);
 }
 
-function repeatForAllLanguages(name: string): LocalizedNames {
+function buildUniformNames(name: string): LocalizedNames {
   return { en: name, ru: name, es: name, fr: name };
 }

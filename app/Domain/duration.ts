@@ -4,3 +4,7 @@ export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_HOUR = 3_600_000;
 export const MS_PER_DAY = 86_400_000;
+
+export function truncateInstantToMinute(instant: number): number {
+  return Math.floor(instant / MS_PER_MINUTE) * MS_PER_MINUTE;
+}

@@ -1,5 +1,5 @@
 import { MS_PER_MINUTE } from './duration';
-import { getEventMinuteOfDay, getLeadMinutes, getNextOccurrences } from './occurrences';
+import { getEventMinuteOfDay, getEventWallTime, getNextOccurrences } from './occurrences';
 import type { ReminderTiming } from './reminder';
 import { getWallTime, type WallTime } from './wallTime';
 
@@ -21,8 +21,7 @@ export function getFirePreview(
   if (fireInstant === undefined) return null;
 
   const selectedMinuteOfDay = getEventMinuteOfDay(timing);
-  const eventInstant = fireInstant + getLeadMinutes(timing) * MS_PER_MINUTE;
-  const isSkipped = getWallTime(eventInstant, timing.timeZone).minuteOfDay !== selectedMinuteOfDay;
+  const isSkipped = getEventWallTime(timing, fireInstant).minuteOfDay !== selectedMinuteOfDay;
   return {
     zoneTime: getWallTime(fireInstant, timing.timeZone),
     userTime: getWallTime(fireInstant, userTimeZone),

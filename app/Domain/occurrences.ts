@@ -6,6 +6,7 @@ import {
   parseIsoDate,
   parseIsoTime,
   resolveWallTime,
+  type WallTime,
 } from './wallTime';
 
 export type ReminderStatus = Reminder['state'] | 'expired';
@@ -19,7 +20,7 @@ const PRESET_REPEAT_DAYS = {
 
 /**
  * Returns at most `count` fire instants strictly after `now`, ascending. It evaluates the timing
- * only: excluding paused and deleted reminders is the job of the schedule plan.
+ * only; `buildSchedulePlan` excludes paused and deleted reminders.
  */
 export function getNextOccurrences(reminder: ReminderTiming, now: number, count: number): number[] {
   if (reminder.repeat === 'once') {
@@ -79,6 +80,11 @@ export function getEventMinuteOfDay(reminder: ReminderTiming): number {
     case 'beforeEvent':
       return parseIsoTime(reminder.eventTime);
   }
+}
+
+/** Returns the wall time, in the reminder's zone, of the event that fires at `fireInstant`. */
+export function getEventWallTime(reminder: ReminderTiming, fireInstant: number): WallTime {
+  return getWallTime(fireInstant + getLeadMinutes(reminder) * MS_PER_MINUTE, reminder.timeZone);
 }
 
 /** Returns the elapsed minutes from the fire instant to the event. */

@@ -6,9 +6,7 @@ export const TIME_MODES = ['exact', 'moment', 'beforeEvent'] as const;
 export const MOMENTS = ['morning', 'workStart', 'noon', 'workEnd', 'evening'] as const;
 export const REPEAT_RULES = ['once', 'daily', 'weekdays', 'weekends', 'custom'] as const;
 
-export type TimeMode = (typeof TIME_MODES)[number];
 export type Moment = (typeof MOMENTS)[number];
-export type RepeatRule = (typeof REPEAT_RULES)[number];
 
 export const MOMENT_TIMES: Record<Moment, string> = {
   morning: '08:00',

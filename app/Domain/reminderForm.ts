@@ -2,13 +2,13 @@ import * as z from 'zod/mini';
 
 import { MS_PER_MINUTE } from './duration';
 import {
-  getLeadMinutes,
+  getEventWallTime,
   getNextOccurrences,
   getOnceFireInstant,
   getReminderStatus,
 } from './occurrences';
 import { type Reminder, type ReminderContent, reminderContentSchema } from './reminder';
-import { formatIsoDate, getWallTime } from './wallTime';
+import { formatIsoDate } from './wallTime';
 
 export const MINUTES_BEFORE_PRESETS = [5, 10, 15, 30, 60] as const;
 export const DEFAULT_MINUTES_BEFORE = 15;
@@ -32,7 +32,7 @@ const valuesSchema = z.extend(reminderContentSchema, {
 /** `minutesBefore` is the typed text. `onceDate` is null until the user picks a date. */
 export type ReminderFormValues = z.input<typeof valuesSchema>;
 
-export interface ReminderFormClock {
+interface ReminderFormClock {
   /** The instant at which the form opened; see `buildReminderContent`. */
   openedAt: number;
   getNow(): number;
@@ -94,8 +94,7 @@ export function buildReminderContent(
   if (content.repeat !== 'once' || content.onceDate !== null) return content;
 
   const [fireInstant] = getNextOccurrences({ ...content, repeat: 'daily' }, openedAt, 1);
-  const eventInstant = fireInstant! + getLeadMinutes(content) * MS_PER_MINUTE;
-  const { epochDay } = getWallTime(eventInstant, content.timeZone);
+  const { epochDay } = getEventWallTime(content, fireInstant!);
   return { ...content, onceDate: formatIsoDate(epochDay) };
 }
 

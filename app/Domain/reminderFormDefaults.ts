@@ -1,4 +1,9 @@
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE } from './duration';
+import {
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+  MS_PER_MINUTE,
+  truncateInstantToMinute,
+} from './duration';
 import { type Reminder, type ReminderContent, reminderContentSchema } from './reminder';
 import { DEFAULT_MINUTES_BEFORE, type ReminderFormValues } from './reminderForm';
 import { getOffsetPeriod } from './timeZone';
@@ -6,7 +11,7 @@ import { formatIsoDate, formatIsoTime, getWallTime, resolveWallTime } from './wa
 
 type ReminderZone = Pick<ReminderContent, 'cityId' | 'timeZone'>;
 
-/** The suggested time leaves at least this long to complete the form. */
+/** The minimum interval between `now` and the suggested time. */
 const MIN_SUGGESTED_LEAD_MINUTES = 10;
 
 /** Returns the values of a one-time reminder at the next full hour in `zone`. */
@@ -34,12 +39,12 @@ export function buildNewFormValues(zone: ReminderZone, now: number): ReminderFor
 
 /**
  * Returns the values of a one-time reminder that fires in the minute of `instant`. An exact time
- * resolves to the first pass of an overlap, so the second pass is expressed as the minutes before
- * the end of the overlap.
+ * resolves to the earlier instant in an overlap, so the later one is expressed as the minutes
+ * before the end of the overlap.
  */
 export function buildDraftFormValues(zone: ReminderZone, instant: number): ReminderFormValues {
   const { timeZone } = zone;
-  const fireInstant = Math.floor(instant / MS_PER_MINUTE) * MS_PER_MINUTE;
+  const fireInstant = truncateInstantToMinute(instant);
   const wallTime = getWallTime(fireInstant, timeZone);
   const time = formatIsoTime(wallTime.minuteOfDay);
   const values = {

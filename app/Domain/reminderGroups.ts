@@ -1,3 +1,5 @@
+import { compareStrings } from '@Utils/compareStrings';
+
 import {
   getNextOccurrences,
   getOnceFireInstant,
@@ -31,5 +33,5 @@ export function groupReminders(reminders: Reminder[], now: number): ReminderGrou
 
 function compareEntries(first: ReminderEntry, second: ReminderEntry): number {
   const instantDifference = (first.fireInstant ?? 0) - (second.fireInstant ?? 0);
-  return instantDifference || (first.reminder.id < second.reminder.id ? -1 : 1);
+  return instantDifference || compareStrings(first.reminder.id, second.reminder.id);
 }

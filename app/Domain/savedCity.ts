@@ -1,3 +1,4 @@
+import { compareStrings } from '@Utils/compareStrings';
 import * as z from 'zod/mini';
 
 export const MAX_SAVED_CITY_COUNT = 50;
@@ -16,7 +17,7 @@ export const savedCitySchema = z.object({
 export type SavedCity = z.infer<typeof savedCitySchema>;
 
 export function compareSavedCities(first: SavedCity, second: SavedCity): number {
-  return first.order - second.order || (first.id < second.id ? -1 : 1);
+  return first.order - second.order || compareStrings(first.id, second.id);
 }
 
 /** Returns an `order` that sorts after all of `sortedCities`. */
@@ -26,7 +27,7 @@ export function getAppendOrder(sortedCities: SavedCity[]): number {
 
 /**
  * Returns the cities whose `order` changes when `cityId` moves directly after `precedingCityId`
- * (to the top if null). That is one city, unless its neighbours leave no number between them.
+ * (to the top if null). That is one city, unless no number lies between the adjacent orders.
  * Returns none if either id is not in `sortedCities`.
  */
 export function moveSavedCity(

@@ -1,3 +1,5 @@
+import { compareStrings } from '@Utils/compareStrings';
+
 import { getNextOccurrences } from './occurrences';
 import type { Reminder } from './reminder';
 
@@ -25,15 +27,18 @@ export function buildSchedulePlan(
   now: number,
   reservedSlotCount = 0,
 ): PlannedOccurrence[] {
-  const nextOccurrences = selectEarliest(
+  const nextOccurrences = selectEarliestOccurrences(
     reminders.filter(isActiveReminder).flatMap((reminder) => listOccurrences(reminder, now, 1)),
     MAX_PENDING_NOTIFICATIONS,
   );
   const freeSlotCount = MAX_PENDING_NOTIFICATIONS - nextOccurrences.length - reservedSlotCount;
-  const laterCount = Math.max(0, Math.min(freeSlotCount, MAX_OCCURRENCES_PER_REMINDER - 1));
-  const laterOccurrences = selectEarliest(
+  const laterCountPerReminder = Math.max(
+    0,
+    Math.min(freeSlotCount, MAX_OCCURRENCES_PER_REMINDER - 1),
+  );
+  const laterOccurrences = selectEarliestOccurrences(
     nextOccurrences.flatMap(({ reminder, fireInstant }) =>
-      listOccurrences(reminder, fireInstant, laterCount),
+      listOccurrences(reminder, fireInstant, laterCountPerReminder),
     ),
     freeSlotCount,
   );
@@ -58,13 +63,13 @@ function listOccurrences(reminder: Reminder, now: number, count: number): Occurr
   return getNextOccurrences(reminder, now, count).map((fireInstant) => ({ reminder, fireInstant }));
 }
 
-function selectEarliest(occurrences: Occurrence[], count: number): Occurrence[] {
+function selectEarliestOccurrences(occurrences: Occurrence[], count: number): Occurrence[] {
   return occurrences.sort(compareOccurrences).slice(0, count);
 }
 
 /** The id breaks ties, so that the plan does not depend on the order of the reminders. */
 function compareOccurrences(first: Occurrence, second: Occurrence): number {
   return (
-    first.fireInstant - second.fireInstant || (first.reminder.id < second.reminder.id ? -1 : 1)
+    first.fireInstant - second.fireInstant || compareStrings(first.reminder.id, second.reminder.id)
   );
 }

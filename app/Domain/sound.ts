@@ -2,7 +2,7 @@
 export const BUNDLED_SOUND_IDS = ['chime', 'marimba', 'harp', 'droplet', 'beacon'] as const;
 
 /** 'default' is the notification sound of the operating system, which has no file in the app. */
-export const SOUND_IDS = ['default', ...BUNDLED_SOUND_IDS] as const;
+const SOUND_IDS = ['default', ...BUNDLED_SOUND_IDS] as const;
 
 export type BundledSoundId = (typeof BUNDLED_SOUND_IDS)[number];
 export type SoundId = (typeof SOUND_IDS)[number];

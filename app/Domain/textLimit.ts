@@ -21,8 +21,8 @@ export function limitEditedText(
   if (countCodePoints(editedText) <= maxLength) return editedText;
 
   const suffix = getUnchangedSuffix(previousText, editedText);
-  const head = editedText.slice(0, editedText.length - suffix.length);
-  return truncateText(head, maxLength - countCodePoints(suffix)) + suffix;
+  const editedPrefix = editedText.slice(0, editedText.length - suffix.length);
+  return truncateText(editedPrefix, maxLength - countCodePoints(suffix)) + suffix;
 }
 
 /** Returns the longest suffix of `previousText` that also ends `editedText`, after their shared prefix. */

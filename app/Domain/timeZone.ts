@@ -3,7 +3,7 @@ import moment from 'moment-timezone';
 import { MINUTES_PER_HOUR } from './duration';
 
 /** An interval in which the UTC offset of a zone is constant. `end` is exclusive. */
-export interface OffsetPeriod {
+interface OffsetPeriod {
   start: number;
   end: number;
   /** Positive east of Greenwich. */

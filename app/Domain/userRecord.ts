@@ -4,8 +4,8 @@ import { reminderSchema } from './reminder';
 import { savedCitySchema } from './savedCity';
 import { widgetSelectionSchema } from './widgetSelection';
 
-export const RECORD_FORMAT_VERSION = 1;
-export const WIDGET_SELECTION_KEY = 'widgetSelection';
+const RECORD_FORMAT_VERSION = 1;
+const WIDGET_SELECTION_KEY = 'widgetSelection';
 
 export const userRecordSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('savedCity'), value: savedCitySchema }),

@@ -8,8 +8,6 @@ export const widgetSelectionSchema = z.object({
   deleted: z.boolean(),
 });
 
-export type WidgetSelection = z.infer<typeof widgetSelectionSchema>;
-
 /**
  * Returns the ids that the widgets show. A selected city that is no longer saved falls back to
  * the first saved city not yet shown. An empty selection shows the first saved cities.

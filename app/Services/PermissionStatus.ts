@@ -1,2 +1,4 @@
+export const PERMISSION_STATUSES = ['granted', 'denied', 'unknown'] as const;
+
 /** 'unknown' means that the system prompt has not been shown yet. */
-export type PermissionStatus = 'granted' | 'denied' | 'unknown';
+export type PermissionStatus = (typeof PERMISSION_STATUSES)[number];

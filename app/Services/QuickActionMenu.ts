@@ -7,7 +7,7 @@ export interface QuickAction {
   title: string;
 }
 
-/** The menu behind a long press on the app icon. */
+/** The menu that a long press on the app icon opens. */
 export interface QuickActionMenu {
   setActions(actions: QuickAction[]): Promise<void>;
   /** Fires once per selection, including the selection that launched the app. */

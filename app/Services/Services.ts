@@ -14,7 +14,7 @@ import type { OpenDatabase } from './SqlDatabase';
 import type { SyncStore } from './SyncStore';
 import type { WidgetPublisher } from './WidgetPublisher';
 
-/** The native edge of the app. A null member is a capability that the platform lacks. */
+/** The interfaces to all native capabilities. A null member is a capability that the platform lacks. */
 export interface Services {
   openUserDatabase: OpenDatabase;
   openCityDatabase: OpenDatabase;

@@ -10,7 +10,7 @@ export type RemoteChange = 'recordsChanged' | 'statusChanged' | 'accountChanged'
 export interface RemoteSnapshot {
   /** Identifies this content; pass it to the next `pullRecords`. */
   token: string;
-  /** Opaque ids of the signed-in account. An account can gain ids, and never loses or shares one. */
+  /** Opaque ids of the signed-in account. Ids are only ever added, and each belongs to one account. */
   accountIds: [string, ...string[]];
   /** Serialized records by key, not validated. */
   payloads: ReadonlyMap<string, string>;

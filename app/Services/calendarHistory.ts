@@ -2,7 +2,7 @@ import type { CalendarEvent } from '@Domain/calendar/calendarEvent';
 import * as z from 'zod/mini';
 
 import type { KeyValueStorage } from './KeyValueStorage';
-import { readStoredValue, writeStoredValue } from './storedValue';
+import { readStoredValue, writeOptionalValue } from './storedValue';
 
 const STORAGE_KEY = 'addedCalendarEvents';
 const MAX_EVENT_COUNT = 200;
@@ -15,11 +15,7 @@ export function wasEventAdded(storage: KeyValueStorage, event: CalendarEvent): b
 /** Never throws: the event is in the calendar even if this record cannot be written. */
 export function recordAddedEvent(storage: KeyValueStorage, event: CalendarEvent): void {
   const eventKeys = new Set([getEventKey(event), ...readEventKeys(storage)]);
-  try {
-    writeStoredValue(storage, STORAGE_KEY, [...eventKeys].slice(0, MAX_EVENT_COUNT));
-  } catch (error) {
-    console.warn(`Writing the storage key "${STORAGE_KEY}" failed`, error);
-  }
+  writeOptionalValue(storage, STORAGE_KEY, [...eventKeys].slice(0, MAX_EVENT_COUNT));
 }
 
 function readEventKeys(storage: KeyValueStorage): string[] {

@@ -2,7 +2,7 @@ import { createI18n } from '@Locales/i18n';
 import { createStores, type Stores } from '@Stores/createStores';
 import { startMinuteTimer } from '@Stores/deviceStore';
 import { createUserDataActions, type UserDataActions } from '@Stores/userDataActions';
-import type { Unsubscribe } from '@Utils/emitter';
+import { combineSubscriptions, type Unsubscribe } from '@Utils/emitter';
 import type { i18n as I18n } from 'i18next';
 
 import { createCityRepository } from './cityDatabase/createCityRepository';
@@ -36,7 +36,7 @@ export interface Runtime {
 
 const runtimesByServices = new WeakMap<Services, Runtime>();
 
-/** Returns one runtime per `services`, so the UI and background handlers share one schedule owner. */
+/** Returns one runtime per `services`, so the UI and background handlers share one schedule coordinator. */
 export function getRuntime(services: Services): Runtime {
   const runtime = runtimesByServices.get(services) ?? createRuntime(services);
   runtimesByServices.set(services, runtime);
@@ -64,7 +64,7 @@ function createRuntime(services: Services): Runtime {
       syncCoordinator.start(),
       widgetCoordinator.start(),
     ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    return combineSubscriptions(subscriptions);
   }
 
   return {

@@ -20,3 +20,12 @@ export function readStoredValue<Value>(
 export function writeStoredValue(storage: KeyValueStorage, key: string, value: unknown): void {
   storage.setString(key, JSON.stringify(value));
 }
+
+/** For a value that the app works without: a failed write is logged instead of thrown. */
+export function writeOptionalValue(storage: KeyValueStorage, key: string, value: unknown): void {
+  try {
+    writeStoredValue(storage, key, value);
+  } catch (error) {
+    console.warn(`Writing the storage key "${key}" failed`, error);
+  }
+}

@@ -1,17 +1,17 @@
 import { buildWidgetPayload, type WidgetPayloadInput } from '@Domain/widget/widgetPayload';
 import type { Stores } from '@Stores/createStores';
-import type { Unsubscribe } from '@Utils/emitter';
+import { combineSubscriptions, type Unsubscribe } from '@Utils/emitter';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { WidgetPublisher } from './WidgetPublisher';
 
-export interface WidgetCoordinatorDependencies {
+interface WidgetCoordinatorDependencies {
   stores: Stores;
   /** Null on a platform without widgets. */
   widgetPublisher: WidgetPublisher | null;
 }
 
-export interface WidgetCoordinator {
+interface WidgetCoordinator {
   start(): Unsubscribe;
 }
 
@@ -43,12 +43,12 @@ export function createWidgetCoordinator({
     start() {
       if (widgetPublisher === null) return () => undefined;
 
-      const listener = (): void => publishChanges(widgetPublisher);
-      const unsubscribers = [stores.userData, stores.city, stores.formatter, stores.device].map(
-        (store) => store.subscribe(listener),
+      const handleStoreUpdate = (): void => publishChanges(widgetPublisher);
+      const subscriptions = [stores.userData, stores.city, stores.formatter, stores.device].map(
+        (store) => store.subscribe(handleStoreUpdate),
       );
-      listener();
-      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+      handleStoreUpdate();
+      return combineSubscriptions(subscriptions);
     },
   };
 }

@@ -5,7 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LoadStatus, UserDataStore } from './userDataStore';
 
-export interface CityState {
+interface CityState {
   loadStatus: LoadStatus;
   /** The cities that saved cities and reminders refer to. An unknown id has no entry. */
   citiesById: ReadonlyMap<number, City>;
@@ -17,7 +17,7 @@ export interface CityState {
 
 export type CityStore = StoreApi<CityState>;
 
-/** Joins the user's records with the city database and follows every change of those records. */
+/** Joins the user's records with the city database and updates when those records change. */
 export function createCityStore(
   repository: CityRepository,
   userDataStore: UserDataStore,

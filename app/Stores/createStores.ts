@@ -26,7 +26,7 @@ export interface Stores {
   overlay: OverlayStore;
 }
 
-export interface StoreDependencies {
+interface StoreDependencies {
   deviceEnvironment: DeviceEnvironment;
   keyValueStorage: KeyValueStorage;
   recordRepository: RecordRepository;

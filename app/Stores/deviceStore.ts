@@ -1,4 +1,4 @@
-import { MS_PER_MINUTE } from '@Domain/duration';
+import { MS_PER_MINUTE, truncateInstantToMinute } from '@Domain/duration';
 import { buildFixedOffsetZone, isKnownTimeZone } from '@Domain/timeZone';
 import type { DeviceEnvironment, DeviceSettings } from '@Services/DeviceEnvironment';
 import type { Unsubscribe } from '@Utils/emitter';
@@ -34,6 +34,10 @@ export function createDeviceStore(environment: DeviceEnvironment): DeviceStore {
   return createStore(() => readDeviceState(environment, resolveSettings(FALLBACK_SETTINGS)));
 }
 
+export function hasEnteredForeground(state: DeviceState, previousState: DeviceState): boolean {
+  return state.isForeground && !previousState.isForeground;
+}
+
 /** Rereads the clock and the device settings. */
 export function refreshDeviceStore(store: DeviceStore, environment: DeviceEnvironment): void {
   store.setState(readDeviceState(environment, store.getState()));
@@ -43,17 +47,17 @@ export function refreshDeviceStore(store: DeviceStore, environment: DeviceEnviro
 export function startMinuteTimer(store: DeviceStore, environment: DeviceEnvironment): Unsubscribe {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function refreshAndReschedule(): void {
+  function runTick(): void {
     clearTimeout(timer);
     refreshDeviceStore(store, environment);
     const { now, isForeground } = store.getState();
     if (isForeground) {
-      timer = setTimeout(refreshAndReschedule, now + MS_PER_MINUTE - environment.getNow());
+      timer = setTimeout(runTick, now + MS_PER_MINUTE - environment.getNow());
     }
   }
 
-  refreshAndReschedule();
-  const unsubscribe = environment.onSettingsChange(refreshAndReschedule);
+  runTick();
+  const unsubscribe = environment.onSettingsChange(runTick);
   return () => {
     clearTimeout(timer);
     unsubscribe();
@@ -65,7 +69,7 @@ function readDeviceState(
   environment: DeviceEnvironment,
   previousSettings: ResolvedSettings,
 ): DeviceState {
-  const now = Math.floor(environment.getNow() / MS_PER_MINUTE) * MS_PER_MINUTE;
+  const now = truncateInstantToMinute(environment.getNow());
   try {
     return { ...resolveSettings(environment.getSettings()), now };
   } catch {

@@ -2,7 +2,7 @@ import { buildZoneLocation, type ClockLocation } from '@Domain/city';
 import type { PermissionStatus } from '@Services/PermissionStatus';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface LocationState {
+interface LocationState {
   permission: PermissionStatus;
   /** Names the pinned row. Its `timeZone` is always the user's zone. */
   location: ClockLocation;

@@ -10,8 +10,8 @@ export interface Toast extends ToastOptions {
   id: number;
 }
 
-/** What is displayed above the screens. */
-export interface OverlayState {
+/** The toast and the sheets that are displayed above the screens. */
+interface OverlayState {
   toast: Toast | null;
   /** From bottom to top. */
   openSheetIds: string[];

@@ -15,7 +15,7 @@ const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-export interface SettingsState extends Settings {
+interface SettingsState extends Settings {
   /** Throws, and leaves the state unchanged, if the write fails. */
   updateSettings(changes: Partial<Settings>): void;
 }

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 export type SyncStatus = 'synced' | 'syncing' | 'offline' | 'unavailable' | 'off';
 
 /** 'accountChanged' accompanies 'off'; the other reasons accompany 'unavailable'. */
-export type SyncStatusReason =
+type SyncStatusReason =
   'unsupportedPlatform' | 'signedOut' | 'quotaExceeded' | 'requestFailed' | 'accountChanged';
 
 export interface SyncStatusState {

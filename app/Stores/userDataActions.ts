@@ -1,4 +1,4 @@
-import { type Reminder, type ReminderContent } from '@Domain/reminder';
+import type { Reminder, ReminderContent } from '@Domain/reminder';
 import { getAppendOrder, MAX_SAVED_CITY_COUNT, moveSavedCity } from '@Domain/savedCity';
 import {
   getNextUpdatedAt,
@@ -13,7 +13,7 @@ import type { IdGenerator } from '@Services/IdGenerator';
 
 import type { UserDataState, UserDataStore } from './userDataStore';
 
-export type AddCityResult = 'added' | 'alreadySaved' | 'limitReached';
+type AddCityResult = 'added' | 'alreadySaved' | 'limitReached';
 
 /** The edits that a user can make. Each one rejects, and changes nothing, if the write fails. */
 export interface UserDataActions {
@@ -55,7 +55,7 @@ export function createUserDataActions(
     });
   }
 
-  function setDeleted(key: string, deleted: boolean): Promise<void> {
+  function setDeletedFlag(key: string, deleted: boolean): Promise<void> {
     return writeRecords(({ records }) => {
       const record = records.get(key);
       if (!record || record.value.deleted === deleted) return [];
@@ -92,8 +92,8 @@ export function createUserDataActions(
         })),
       ),
 
-    removeCity: (cityId) => setDeleted(getSavedCityKey(cityId), true),
-    restoreCity: (cityId) => setDeleted(getSavedCityKey(cityId), false),
+    removeCity: (cityId) => setDeletedFlag(getSavedCityKey(cityId), true),
+    restoreCity: (cityId) => setDeletedFlag(getSavedCityKey(cityId), false),
 
     saveReminder: (id, content, state) =>
       writeRecords((_state, updatedAt) => [
@@ -106,8 +106,8 @@ export function createUserDataActions(
         return reminder ? [{ kind: 'reminder', value: { ...reminder, state } }] : [];
       }),
 
-    deleteReminder: (reminderId) => setDeleted(getReminderKey(reminderId), true),
-    restoreReminder: (reminderId) => setDeleted(getReminderKey(reminderId), false),
+    deleteReminder: (reminderId) => setDeletedFlag(getReminderKey(reminderId), true),
+    restoreReminder: (reminderId) => setDeletedFlag(getReminderKey(reminderId), false),
 
     setWidgetCityIds: (cityIds) =>
       writeRecords((_state, updatedAt) => [
@@ -116,9 +116,9 @@ export function createUserDataActions(
   };
 }
 
-function updateRecordValue<Record extends UserRecord>(
-  record: Record,
+function updateRecordValue<Variant extends UserRecord>(
+  record: Variant,
   changes: { updatedAt?: string; deleted?: boolean },
-): Record {
+): Variant {
   return { ...record, value: { ...record.value, ...changes } };
 }

@@ -2,6 +2,7 @@ import type { Reminder } from '@Domain/reminder';
 import { compareSavedCities, type SavedCity } from '@Domain/savedCity';
 import { getRecordKey, type RecordChanges, type UserRecordMap } from '@Domain/userRecord';
 import type { RecordRepository } from '@Services/userDatabase/recordRepository';
+import { isFulfilled } from '@Utils/isFulfilled';
 import { createSerialQueue } from '@Utils/serialQueue';
 import { withTimeout } from '@Utils/withTimeout';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -58,10 +59,12 @@ export function createUserDataStore(repository: RecordRepository): UserDataStore
   }
 
   async function readRecords(): Promise<void> {
-    const stored = await withTimeout(repository.readRecords(), 'readRecords').catch(() => null);
-    if (!stored) return store.setState({ loadStatus: 'failed' });
-    const views = deriveViews(stored.records, store.getState());
-    store.setState({ ...stored, ...views, loadStatus: 'ready' });
+    const storedRecords = await withTimeout(repository.readRecords(), 'readRecords').catch(
+      () => null,
+    );
+    if (!storedRecords) return store.setState({ loadStatus: 'failed' });
+    const views = deriveViews(storedRecords.records, store.getState());
+    store.setState({ ...storedRecords, ...views, loadStatus: 'ready' });
   }
 
   async function writeChanges(
@@ -74,11 +77,11 @@ export function createUserDataStore(repository: RecordRepository): UserDataStore
     const changes = computeChanges(state);
     if (changes.upsertedRecords.length === 0 && changes.purgedKeys.length === 0) return;
 
-    const write = repository.writeChanges(changes);
+    const pendingWrite = repository.writeChanges(changes);
     try {
-      await withTimeout(write, 'writeChanges');
+      await withTimeout(pendingWrite, 'writeChanges');
     } catch (error) {
-      void reloadAfterLateWrite(write);
+      void reloadRecordsAfterWrite(pendingWrite);
       throw error;
     }
     const records = new Map(state.records);
@@ -88,9 +91,8 @@ export function createUserDataStore(repository: RecordRepository): UserDataStore
   }
 
   /** A write that timed out can still commit, and the state must then match the database again. */
-  async function reloadAfterLateWrite(write: Promise<void>): Promise<void> {
-    const [result] = await Promise.allSettled([write]);
-    if (result.status === 'fulfilled') await enqueueTask(readRecords);
+  async function reloadRecordsAfterWrite(pendingWrite: Promise<void>): Promise<void> {
+    if (await isFulfilled(pendingWrite)) await enqueueTask(readRecords);
   }
 
   return store;
@@ -107,12 +109,12 @@ function deriveViews(records: UserRecordMap, previousViews: RecordViews): Record
     else widgetCityIds = record.value.cityIds;
   }
   return {
-    savedCities: reuseIfEqual(previousViews.savedCities, savedCities.sort(compareSavedCities)),
-    reminders: reuseIfEqual(previousViews.reminders, reminders),
-    widgetCityIds: reuseIfEqual(previousViews.widgetCityIds, widgetCityIds),
+    savedCities: reuseEqualArray(previousViews.savedCities, savedCities.sort(compareSavedCities)),
+    reminders: reuseEqualArray(previousViews.reminders, reminders),
+    widgetCityIds: reuseEqualArray(previousViews.widgetCityIds, widgetCityIds),
   };
 }
 
-function reuseIfEqual<Item>(previousItems: Item[], items: Item[]): Item[] {
+function reuseEqualArray<Item>(previousItems: Item[], items: Item[]): Item[] {
   return shallow(previousItems, items) ? previousItems : items;
 }

@@ -1,6 +1,6 @@
 export type Unsubscribe = () => void;
 
-export interface Emitter<Event> {
+interface Emitter<Event> {
   addListener(listener: (event: Event) => void): Unsubscribe;
   emitEvent(event: Event): void;
 }
@@ -16,4 +16,9 @@ export function createEmitter<Event = void>(): Emitter<Event> {
       [...listeners].forEach((listener) => listener(event));
     },
   };
+}
+
+/** Returns a function that ends all `subscriptions`. An undefined entry is skipped. */
+export function combineSubscriptions(subscriptions: (Unsubscribe | undefined)[]): Unsubscribe {
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());
 }

@@ -8,7 +8,7 @@ const MIN_FITTED_SCALE = 1.3;
 /** A longer run of characters, such as a URL, wraps and does not reduce the scale. */
 const MAX_WORD_LENGTH = 20;
 
-export interface TextScaleInput {
+interface TextScaleInput {
   fontSize: number;
   fontScale: number;
   text: string;

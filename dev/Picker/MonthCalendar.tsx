@@ -3,6 +3,7 @@ import { IconButton } from '@Components/IconButton';
 import { PressableSurface } from '@Components/PressableSurface';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@Constants/theme';
 import { MS_PER_DAY } from '@Domain/duration';
+import { listWeekdays } from '@Domain/wallTime';
 import { createThemedStyles } from '@Hooks/createThemedStyles';
 import { useFormatter } from '@Hooks/useStores';
 import { capitalizeText } from '@Locales/formatter';
@@ -14,7 +15,7 @@ import { View } from 'react-native';
 
 import { PICKER_LABELS } from './pickerLabels';
 
-const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+const ISO_WEEKDAYS = listWeekdays(1);
 /** Narrow enough that every cell, with one digit or two, gets the smallest large-text scale. */
 const CELL_TEXT_WIDTH = 12;
 

@@ -28,9 +28,14 @@ export function TimeStepper({ minuteOfDay, onChange }: TimeStepperProps): ReactE
   const [hourText = '', minuteText = ''] = getTimeParts(minuteOfDay).digits.split(':');
   const minute = minuteOfDay % MINUTES_PER_HOUR;
   const isPm = minuteOfDay >= MINUTES_PER_HALF_DAY;
+  const period = isPm ? 'pm' : 'am';
 
   function shiftTime(minuteCount: number): void {
     onChange((minuteOfDay + minuteCount + MINUTES_PER_DAY) % MINUTES_PER_DAY);
+  }
+
+  function setPeriod(selectedPeriod: string): void {
+    if (selectedPeriod !== period) shiftTime(MINUTES_PER_HALF_DAY);
   }
 
   function setHour(typedHour: number): void {
@@ -65,8 +70,8 @@ export function TimeStepper({ minuteOfDay, onChange }: TimeStepperProps): ReactE
             { value: 'am', label: t('format.am') },
             { value: 'pm', label: t('format.pm') },
           ]}
-          value={isPm ? 'pm' : 'am'}
-          onChange={(period) => (period === 'pm') !== isPm && shiftTime(MINUTES_PER_HALF_DAY)}
+          value={period}
+          onChange={setPeriod}
         />
       )}
     </View>

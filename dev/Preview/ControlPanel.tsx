@@ -1,9 +1,10 @@
 import { MS_PER_DAY, MS_PER_HOUR } from '@Domain/duration';
 import { LANGUAGES } from '@Domain/language';
+import { PERMISSION_STATUSES } from '@Services/PermissionStatus';
 import { type ReactElement, useEffect, useReducer } from 'react';
 
+import { SYNC_MODES } from '../FakeSyncStore';
 import type { Preview } from '../preview';
-import { PERMISSION_STATUSES, SYNC_MODES } from '../previewOptions';
 
 const REFRESH_INTERVAL_MS = 500;
 const TIME_ZONES = Intl.supportedValuesOf('timeZone');
@@ -26,7 +27,7 @@ export function ControlPanel({ preview: { services } }: { preview: Preview }): R
     return () => clearInterval(timer);
   }, []);
 
-  /** Renders a select whose change is applied like a visit to the system settings. */
+  /** Renders a select whose change is applied while the app is in the background. */
   function renderSelect<Value extends string>(
     label: string,
     values: readonly Value[],

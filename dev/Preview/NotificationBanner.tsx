@@ -20,9 +20,7 @@ export function NotificationBanner({
       const latestNotification = scheduler
         .deliverDueNotifications(deviceEnvironment.getNow())
         .at(-1);
-      if (latestNotification && scheduler.access.permission === 'granted') {
-        setNotification(latestNotification);
-      }
+      if (latestNotification) setNotification(latestNotification);
     }
     const timer = setInterval(deliverNotifications, POLL_INTERVAL_MS);
     const unsubscribe = deviceEnvironment.onSettingsChange(deliverNotifications);

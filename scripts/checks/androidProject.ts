@@ -7,7 +7,7 @@ import { it } from 'node:test';
 import { BUNDLED_SOUND_IDS } from '@Domain/sound';
 import { type AndroidConfig, XML } from 'expo/config-plugins';
 
-import { readProjectFile, resolveProjectPath } from './projectFiles';
+import { readProjectFile, resolveProjectPath } from '../projectFiles';
 
 type Manifest = AndroidConfig.Manifest.AndroidManifest['manifest'];
 

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { statSync } from 'node:fs';
 import { it } from 'node:test';
 
-import { readProjectFile, resolveProjectPath } from './projectFiles';
+import { readProjectFile, resolveProjectPath } from '../projectFiles';
 
 const EXPORT_DIRECTORY = 'dist';
 const BYTES_PER_MEGABYTE = 1_000_000;

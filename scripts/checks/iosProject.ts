@@ -9,7 +9,7 @@ import { BUNDLED_SOUND_IDS } from '@Domain/sound';
 import plist from '@expo/plist';
 import { permissionPrompts } from '@Locales/permissionPrompts';
 
-import { readProjectFile, resolveProjectPath } from './projectFiles';
+import { readProjectFile, resolveProjectPath } from '../projectFiles';
 
 const APP_DIRECTORY = 'ios/Noonward';
 const APP_GROUPS_KEY = 'com.apple.security.application-groups';

@@ -5,7 +5,7 @@ import { it } from 'node:test';
 
 import Parser from 'web-tree-sitter';
 
-import { readProjectFile, resolveProjectPath } from './projectFiles';
+import { readProjectFile, resolveProjectPath } from '../projectFiles';
 
 const WIDGET_DIRECTORY = 'targets/widget';
 const QUICK_ACTIONS_DIRECTORY = 'node_modules/expo-quick-actions';

@@ -24,7 +24,9 @@ export function getTerms(names: string[]): string[] {
     ...getSearchWords(name.replace(APOSTROPHE_PATTERN, ' ')).filter((word) => word.length > 2),
   ]);
   const terms = [...new Set([...words, ...words.flatMap((word) => WORD_SYNONYMS.get(word) ?? [])])];
-  return terms.filter((term) => !terms.some((other) => other !== term && other.startsWith(term)));
+  return terms.filter(
+    (term) => !terms.some((otherTerm) => otherTerm !== term && otherTerm.startsWith(term)),
+  );
 }
 
 /** Adds the German transcription of umlauts, such as "Muenchen", to the names of `city`. */

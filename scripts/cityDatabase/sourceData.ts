@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 
 import type { LocalizedNames } from '@Domain/city';
 import { type Language, LANGUAGES } from '@Domain/language';
+
+import { readProjectFile } from '../projectFiles';
 
 export interface SourceCity {
   id: number;
@@ -19,13 +20,13 @@ export interface SourceCity {
   timeZone: string;
 }
 
-export interface SourceCountry {
+interface SourceCountry {
   code: string;
   names: LocalizedNames;
   searchNames: string[];
 }
 
-const DATA_DIRECTORY = path.join(__dirname, '../../data');
+type RegionAbbreviationRow = Record<'country_code' | 'region_name' | 'abbreviation', string>;
 
 const CITY_COLUMNS = [
   'id',
@@ -85,10 +86,7 @@ export function readCountries(countryCodes: string[]): SourceCountry[] {
   });
 }
 
-export function readRegionAbbreviations(): Record<
-  'country_code' | 'region_name' | 'abbreviation',
-  string
->[] {
+export function readRegionAbbreviations(): RegionAbbreviationRow[] {
   return readTable('regionAbbreviations.tsv', ['country_code', 'region_name', 'abbreviation']);
 }
 
@@ -110,7 +108,7 @@ function readTable<Column extends string>(
   fileName: string,
   columns: readonly Column[],
 ): Record<Column, string>[] {
-  const lines = readFileSync(path.join(DATA_DIRECTORY, fileName), 'utf8').split(/\r?\n/);
+  const lines = readProjectFile('data', fileName).split(/\r?\n/);
   return lines
     .slice(1)
     .filter((line) => line !== '')

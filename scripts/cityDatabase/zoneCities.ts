@@ -40,7 +40,7 @@ export function selectZoneCities(cities: SourceCity[]): [timeZone: string, city:
 
   function selectZoneCity(timeZone: string): SourceCity | undefined {
     const zoneCities = citiesByZone.get(timeZone);
-    if (zoneCities) return findNamesake(timeZone, zoneCities) ?? zoneCities[0];
+    if (zoneCities) return findCityByZoneName(timeZone, zoneCities) ?? zoneCities[0];
 
     const equivalentZones = [...citiesByZone.keys()].filter(
       (name) => rulesByZone.get(name) === rulesByZone.get(timeZone),
@@ -48,7 +48,7 @@ export function selectZoneCities(cities: SourceCity[]): [timeZone: string, city:
     const equivalentCities = equivalentZones.flatMap((name) => citiesByZone.get(name)!);
     const canonicalZone = equivalentZones[0];
     if (!canonicalZone) return undefined;
-    return findNamesake(timeZone, equivalentCities) ?? selectZoneCity(canonicalZone);
+    return findCityByZoneName(timeZone, equivalentCities) ?? selectZoneCity(canonicalZone);
   }
 
   return [...rulesByZone.keys()].flatMap((timeZone) => {
@@ -57,7 +57,7 @@ export function selectZoneCities(cities: SourceCity[]): [timeZone: string, city:
   });
 }
 
-function findNamesake(timeZone: string, cities: SourceCity[]): SourceCity | undefined {
+function findCityByZoneName(timeZone: string, cities: SourceCity[]): SourceCity | undefined {
   const zoneName = getCompactText(
     ZONE_CITY_NAMES[timeZone] ?? buildZoneLocation(timeZone).names.en,
   );

@@ -112,7 +112,7 @@ export function drawSunClockGlyph(): string {
     <rect width="${CANVAS_SIZE}" height="${CANVAS_SIZE}" fill="#FFFFFF" mask="url(#glyph)"/>`;
 }
 
-export function scaleAroundCenter(elements: string, scale: number): string {
+export function scaleElementsAroundCenter(elements: string, scale: number): string {
   const offset = CENTER * (1 - scale);
   return `<g transform="translate(${offset} ${offset}) scale(${scale})">${elements}</g>`;
 }

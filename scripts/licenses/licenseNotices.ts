@@ -1,5 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
+
+import { readProjectFile, resolveProjectPath } from '../projectFiles';
 
 interface LockedPackage {
   license: string;
@@ -20,8 +22,6 @@ interface LicenseNotices {
   onest: string;
   libraries: LibraryNotice[];
 }
-
-const ROOT_DIRECTORY = path.join(__dirname, '../..');
 
 /** Production dependencies that run only at build time. Their dependencies are skipped too. */
 const BUILD_TOOL_PATTERNS = [
@@ -57,8 +57,8 @@ function buildLibraryNotices(): LibraryNotice[] {
     const packageName = directory.split('node_modules/').at(-1)!;
     noticesByTerms.set(terms, {
       license: notice.license,
-      packageNames: mergeSorted(notice.packageNames, [packageName]),
-      copyrights: mergeSorted(notice.copyrights, text.match(COPYRIGHT_PATTERN) ?? []),
+      packageNames: mergeSortedValues(notice.packageNames, [packageName]),
+      copyrights: mergeSortedValues(notice.copyrights, text.match(COPYRIGHT_PATTERN) ?? []),
       terms,
     });
   }
@@ -86,14 +86,14 @@ function getShippedPackages(): Map<string, LockedPackage> {
 }
 
 function readLicenseText(packageDirectory: string): string | null {
-  const fileName = readdirSync(path.join(ROOT_DIRECTORY, packageDirectory)).find((name) =>
+  const fileName = readdirSync(resolveProjectPath(packageDirectory)).find((name) =>
     /^licen[cs]e(\.md|\.txt)?$/i.test(name),
   );
   return fileName ? readTextFile(path.join(packageDirectory, fileName)) : null;
 }
 
 function readTextFile(relativePath: string): string {
-  return readFileSync(path.join(ROOT_DIRECTORY, relativePath), 'utf8').replaceAll('\r\n', '\n');
+  return readProjectFile(relativePath).replaceAll('\r\n', '\n');
 }
 
 /** Joins hard-wrapped lines and removes horizontal rules, so that the text reflows on a phone. */
@@ -106,6 +106,6 @@ function unwrapParagraphs(text: string): string {
     .join('\n\n');
 }
 
-function mergeSorted(values: string[], addedValues: string[]): string[] {
+function mergeSortedValues(values: string[], addedValues: string[]): string[] {
   return [...new Set([...values, ...addedValues.map((value) => value.trim())])].sort();
 }

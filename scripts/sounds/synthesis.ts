@@ -4,14 +4,14 @@ const PEAK_AMPLITUDE = 0.85;
 const FADE_OUT_SECONDS = 0.25;
 
 /** One sine component of a note. */
-export interface Harmonic {
+interface Harmonic {
   frequencyRatio: number;
   amplitude: number;
   /** The time constant of the exponential decay. */
   decaySeconds: number;
 }
 
-export interface Note {
+interface Note {
   startSeconds: number;
   /** 69 is A4 at 440 Hz. */
   midiPitch: number;

@@ -199,11 +199,11 @@ describe('account identity', () => {
     const device = await createTestDevice();
     const closedApp = await launchSyncApp(device, syncStore);
     await closedApp.actions.addCity(10);
-    await closedApp.syncNow();
+    await closedApp.syncRecords();
     nativeStore.items.clear();
 
     const app = await launchSyncApp(device, createSyncStore());
-    await app.syncNow();
+    await app.syncRecords();
 
     expect(nativeStore.items.has('savedCity:10')).toBe(false);
     expect(app.getSyncStatus()).toEqual({ status: 'off', reason: 'accountChanged' });

@@ -36,14 +36,14 @@ describe('getDaytimeRanges', () => {
 describe('findBestStep', () => {
   it.each([
     {
-      rule: 'takes the earliest step inside 09:00 to 17:00 for everyone',
+      rule: 'takes the earliest step inside 09:00 to 17:00 in every city',
       now: '2027-01-11T12:20Z',
       timeZones: [NEW_YORK, PARIS],
       expectedTime: '2027-01-11T14:05Z',
       daytimeCount: 2,
     },
     {
-      rule: 'stays at the present when it suits everyone',
+      rule: 'takes the current step when it is inside 09:00 to 17:00 in every city',
       now: '2027-01-11T15:00Z',
       timeZones: [NEW_YORK, PARIS],
       expectedTime: '2027-01-11T15:00Z',

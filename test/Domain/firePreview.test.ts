@@ -1,11 +1,8 @@
 import { getFirePreview } from '@Domain/firePreview';
-import { parseIsoDate, parseIsoTime } from '@Domain/wallTime';
+import { parseIsoTime } from '@Domain/wallTime';
 
 import { buildReminder } from '../support/builders';
-
-function parseWallTime(isoDate: string, isoTime: string) {
-  return { epochDay: parseIsoDate(isoDate), minuteOfDay: parseIsoTime(isoTime) };
-}
+import { parseWallTime } from '../support/wallTimeText';
 
 describe('getFirePreview', () => {
   const beforeGap = Date.parse('2027-03-13T12:00Z');
@@ -14,8 +11,8 @@ describe('getFirePreview', () => {
     const now = Date.parse('2027-01-11T19:20Z');
 
     expect(getFirePreview(buildReminder(), now, 'America/New_York')).toEqual({
-      zoneTime: parseWallTime('2027-01-12', '09:00'),
-      userTime: parseWallTime('2027-01-11', '19:00'),
+      zoneTime: parseWallTime('2027-01-12 09:00'),
+      userTime: parseWallTime('2027-01-11 19:00'),
       remainingMinutes: 280,
       skippedMinuteOfDay: null,
     });
@@ -30,7 +27,7 @@ describe('getFirePreview', () => {
     const reminder = buildReminder({ timeZone: 'America/New_York', ...overrides });
 
     expect(getFirePreview(reminder, beforeGap, 'UTC')).toMatchObject({
-      zoneTime: parseWallTime('2027-03-14', expectedTime),
+      zoneTime: parseWallTime(`2027-03-14 ${expectedTime}`),
       skippedMinuteOfDay,
     });
   });

@@ -130,7 +130,7 @@ describe('identity', () => {
     expect(parseIcsFile(buildFile({ id: 'abc' })).event.uid).toBe('abc@noonward');
   });
 
-  it('stamps the file with the current instant', () => {
+  it('sets DTSTAMP to the current instant', () => {
     expect(buildFile({}, '2027-02-03T04:05:06.789Z')).toContain('\r\nDTSTAMP:20270203T040506Z\r\n');
   });
 });

@@ -64,7 +64,7 @@ describe('the reminder form schema', () => {
     expect(getInvalidFields(overrides)).toEqual([]);
   });
 
-  it('rejects a time that came within a minute after the form opened', () => {
+  it('rejects a time that is less than a minute ahead at submission', () => {
     const overrides = { repeat: 'once', onceDate: null, time: '08:01' } as const;
 
     expect(getInvalidFields(overrides, OPENED_AT + 1)).toEqual(['onceDate']);
@@ -122,7 +122,7 @@ describe('getStateAfterEdit', () => {
       buildReminder({ state: 'paused', repeat: 'once', onceDate: '2027-01-01' }),
       'active',
     ],
-  ])('gives %s its state', (_name, reminder, expected) => {
+  ])('returns the state of %s', (_name, reminder, expected) => {
     expect(getStateAfterEdit(reminder, OPENED_AT)).toBe(expected);
   });
 });

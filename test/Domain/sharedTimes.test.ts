@@ -1,8 +1,8 @@
 import { buildZoneLocation, UTC_CITY } from '@Domain/city';
 import { getSharedTimes } from '@Domain/sharedTimes';
-import { formatIsoDate, formatIsoTime } from '@Domain/wallTime';
 
 import { TOKYO } from '../support/builders';
+import { formatWallTime } from '../support/wallTimeText';
 
 const INSTANT = Date.parse('2027-01-11T19:20Z');
 const NEW_YORK_ZONE = buildZoneLocation('America/New_York');
@@ -24,8 +24,7 @@ describe('getSharedTimes', () => {
     ],
   ])('lists %s', (_description, userLocation, savedCities, expected) => {
     const entries = getSharedTimes(INSTANT, userLocation, savedCities).map(
-      ({ location, epochDay, minuteOfDay }) =>
-        `${location.names.en} ${formatIsoDate(epochDay)} ${formatIsoTime(minuteOfDay)}`,
+      (sharedTime) => `${sharedTime.location.names.en} ${formatWallTime(sharedTime)}`,
     );
 
     expect(entries).toEqual(expected);

@@ -1,7 +1,7 @@
 import { findUserTimeChange } from '@Domain/userTimeChange';
-import { formatIsoDate, formatIsoTime } from '@Domain/wallTime';
 
 import { buildReminder } from '../support/builders';
+import { formatWallTime } from '../support/wallTimeText';
 
 const TUESDAYS_IN_NEW_YORK = {
   timeZone: 'America/New_York',
@@ -43,7 +43,7 @@ describe('findUserTimeChange', () => {
       '2027-10-25',
       '2027-11-02 12:00',
     ],
-    ['the change is 15 days away', TUESDAYS_IN_NEW_YORK, 'Europe/London', '2027-03-01', null],
+    ['the change is in 15 days', TUESDAYS_IN_NEW_YORK, 'Europe/London', '2027-03-01', null],
     ['the change is past', TUESDAYS_IN_NEW_YORK, 'Europe/London', '2027-03-31', null],
     ['both zones change together', TUESDAYS_IN_NEW_YORK, 'America/Chicago', '2027-03-08', null],
     [
@@ -68,7 +68,7 @@ describe('findUserTimeChange', () => {
       null,
     ],
     [
-      'a gap precedes the lasting change',
+      'a gap precedes the permanent change',
       DAILY_IN_GAP,
       'Europe/London',
       '2027-03-08',
@@ -82,8 +82,6 @@ describe('findUserTimeChange', () => {
       userTimeZone,
     );
 
-    expect(change && `${formatIsoDate(change.epochDay)} ${formatIsoTime(change.minuteOfDay)}`).toBe(
-      expected,
-    );
+    expect(change && formatWallTime(change)).toBe(expected);
   });
 });

@@ -1,16 +1,6 @@
-import {
-  formatIsoDate,
-  formatIsoTime,
-  getIsoWeekday,
-  getWallTime,
-  parseIsoDate,
-  parseIsoTime,
-  resolveWallTime,
-} from '@Domain/wallTime';
+import { getIsoWeekday, getWallTime, parseIsoDate, resolveWallTime } from '@Domain/wallTime';
 
-function parseWallTime(text: string) {
-  return { epochDay: parseIsoDate(text.slice(0, 10)), minuteOfDay: parseIsoTime(text.slice(11)) };
-}
+import { formatWallTime, parseWallTime } from '../support/wallTimeText';
 
 describe('resolveWallTime', () => {
   it.each([
@@ -142,9 +132,7 @@ describe('getWallTime', () => {
     ['Asia/Kathmandu', '2027-12-31T18:15Z', '2028-01-01 00:00'],
     ['America/New_York', '1970-01-01T00:00Z', '1969-12-31 19:00'],
   ])('in %s at %s returns %s', (timeZone, utc, expected) => {
-    const { epochDay, minuteOfDay } = getWallTime(Date.parse(utc), timeZone);
-
-    expect(`${formatIsoDate(epochDay)} ${formatIsoTime(minuteOfDay)}`).toBe(expected);
+    expect(formatWallTime(getWallTime(Date.parse(utc), timeZone))).toBe(expected);
   });
 });
 

@@ -48,31 +48,31 @@ function readUserData({ stores }) {
   return { ...state, reminders };
 }
 
-async function launchOnVersion1Database() {
+async function launchAppOnVersion1Database() {
   const fileContent = readFileSync(join(__dirname, '../fixtures/userDatabase.v1.db'));
   const userDatabase = await openTestDatabase(new Uint8Array(fileContent));
   return launchSyncApp({ ...(await createTestDevice()), userDatabase }, new FakeSyncStore());
 }
 
 it('opens a version 1 user database', async () => {
-  expect(readUserData(await launchOnVersion1Database())).toMatchObject(EXPECTED_STATE);
+  expect(readUserData(await launchAppOnVersion1Database())).toMatchObject(EXPECTED_STATE);
 });
 
 it('downloads version 1 sync payloads', async () => {
   const app = await createSyncApp();
   app.syncStore.account.writePayloads(Object.entries(syncPayloads));
 
-  await app.syncNow();
+  await app.syncRecords();
 
   expect(readUserData(app)).toMatchObject(EXPECTED_STATE);
 });
 
 it('resumes sync from a version 1 checkpoint without uploading', async () => {
-  const app = await launchOnVersion1Database();
+  const app = await launchAppOnVersion1Database();
   app.syncStore.account.writePayloads(Object.entries(syncPayloads));
   const pushRecords = jest.spyOn(app.syncStore, 'pushRecords');
 
-  await app.syncNow();
+  await app.syncRecords();
 
   expect(app.getSyncStatus().status).toBe('synced');
   expect(pushRecords).not.toHaveBeenCalled();

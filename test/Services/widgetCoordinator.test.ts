@@ -5,7 +5,7 @@ import { FakeWidgetPublisher } from '../../dev/FakeWidgetPublisher';
 import { buildReminder, TOKYO } from '../support/builders';
 import { createTestDevice, loadTestStores, TEST_NOW } from '../support/createTestDevice';
 
-async function createHarness() {
+async function createWidgetApp() {
   const device = await createTestDevice();
   const { stores, actions } = await loadTestStores(device);
   await actions.addCity(TOKYO.id);
@@ -23,7 +23,7 @@ async function createHarness() {
 }
 
 it('publishes the saved cities on start', async () => {
-  const { coordinator, readPayload } = await createHarness();
+  const { coordinator, readPayload } = await createWidgetApp();
 
   coordinator.start();
 
@@ -31,7 +31,7 @@ it('publishes the saved cities on start', async () => {
 });
 
 it('publishes after a city is removed', async () => {
-  const { coordinator, actions, readPayload } = await createHarness();
+  const { coordinator, actions, readPayload } = await createWidgetApp();
   coordinator.start();
 
   await actions.removeCity(TOKYO.id);
@@ -40,7 +40,7 @@ it('publishes after a city is removed', async () => {
 });
 
 it('publishes after a language change', async () => {
-  const { coordinator, stores, readPayload } = await createHarness();
+  const { coordinator, stores, readPayload } = await createWidgetApp();
   coordinator.start();
 
   stores.settings.getState().updateSettings({ language: 'es' });
@@ -52,7 +52,7 @@ it.each([
   ['zone', { timeZone: 'Europe/Paris' }, { userZone: { identifier: 'Europe/Paris' } }],
   ['12/24 h', { uses24HourClock: false }, { uses24HourClock: false }],
 ])('publishes after a %s change', async (_description, settings, expected) => {
-  const { coordinator, deviceEnvironment, readPayload } = await createHarness();
+  const { coordinator, deviceEnvironment, readPayload } = await createWidgetApp();
   coordinator.start();
 
   deviceEnvironment.updateSettings(settings);
@@ -61,7 +61,7 @@ it.each([
 });
 
 it('does not publish as time passes within a year', async () => {
-  const { coordinator, deviceEnvironment, publishPayload } = await createHarness();
+  const { coordinator, deviceEnvironment, publishPayload } = await createWidgetApp();
   coordinator.start();
 
   deviceEnvironment.setNow(TEST_NOW + 200 * MS_PER_DAY);
@@ -70,7 +70,7 @@ it('does not publish as time passes within a year', async () => {
 });
 
 it('does not publish for an edit that leaves the payload unchanged', async () => {
-  const { coordinator, actions, publishPayload } = await createHarness();
+  const { coordinator, actions, publishPayload } = await createWidgetApp();
   coordinator.start();
 
   await actions.setWidgetCityIds([TOKYO.id]);
@@ -85,7 +85,7 @@ it.each([
   ['city', 'loading'],
   ['city', 'failed'],
 ] as const)('waits while the %s store is %s', async (storeName, loadStatus) => {
-  const { coordinator, stores, publishPayload } = await createHarness();
+  const { coordinator, stores, publishPayload } = await createWidgetApp();
   stores[storeName].setState({ loadStatus });
 
   coordinator.start();
@@ -96,7 +96,7 @@ it.each([
 });
 
 it('retries on the next store update after the publisher throws', async () => {
-  const { coordinator, deviceEnvironment, publishPayload, readPayload } = await createHarness();
+  const { coordinator, deviceEnvironment, publishPayload, readPayload } = await createWidgetApp();
   publishPayload.mockImplementationOnce(() => {
     throw new Error('App Group is unavailable');
   });
@@ -108,7 +108,7 @@ it('retries on the next store update after the publisher throws', async () => {
 });
 
 it('stops publishing after unsubscribe', async () => {
-  const { coordinator, actions, publishPayload } = await createHarness();
+  const { coordinator, actions, publishPayload } = await createWidgetApp();
   const unsubscribe = coordinator.start();
 
   unsubscribe();
@@ -118,7 +118,7 @@ it('stops publishing after unsubscribe', async () => {
 });
 
 it('subscribes to nothing without a publisher', async () => {
-  const { stores } = await createHarness();
+  const { stores } = await createWidgetApp();
   const subscribe = jest.spyOn(stores.device, 'subscribe');
 
   createWidgetCoordinator({ stores, widgetPublisher: null }).start();

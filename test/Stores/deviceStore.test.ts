@@ -67,7 +67,7 @@ describe.each([
   ],
   ['returns nothing', () => undefined],
 ])('when getSettings %s', (_fault, getSettings) => {
-  it('keeps the last zone and keeps ticking', () => {
+  it('keeps ticking with the last zone', () => {
     const { environment, store } = startStore({ timeZone: 'Asia/Tokyo' });
     jest.spyOn(environment, 'getSettings').mockImplementation(getSettings);
 

@@ -3,7 +3,7 @@ import { MAX_SAVED_CITY_COUNT } from '@Domain/savedCity';
 import { buildReminder } from '../support/builders';
 import { createTestDevice, loadTestStores } from '../support/createTestDevice';
 
-async function setUpCities(cityIds) {
+async function createDeviceWithCities(cityIds) {
   const device = await createTestDevice();
   const { stores, actions } = await loadTestStores(device);
   for (const cityId of cityIds) await actions.addCity(cityId);
@@ -16,7 +16,7 @@ function getSavedCityIds(stores) {
 
 describe('saved cities', () => {
   it('keeps a moved city at the top after a restart', async () => {
-    const { device, actions } = await setUpCities([10, 20, 30]);
+    const { device, actions } = await createDeviceWithCities([10, 20, 30]);
 
     await actions.moveCity(30, null);
 
@@ -25,7 +25,7 @@ describe('saved cities', () => {
   });
 
   it('saves a city once when it is added twice concurrently', async () => {
-    const { actions } = await setUpCities([]);
+    const { actions } = await createDeviceWithCities([]);
 
     const results = await Promise.all([actions.addCity(10), actions.addCity(10)]);
 
@@ -34,13 +34,13 @@ describe('saved cities', () => {
 
   it('refuses the 51st city', async () => {
     const cityIds = Array.from({ length: MAX_SAVED_CITY_COUNT }, (_, index) => index + 10);
-    const { actions } = await setUpCities(cityIds);
+    const { actions } = await createDeviceWithCities(cityIds);
 
     expect(await actions.addCity(999)).toBe('limitReached');
   });
 
   it('restores a removed city at its previous index', async () => {
-    const { stores, actions } = await setUpCities([10, 20, 30]);
+    const { stores, actions } = await createDeviceWithCities([10, 20, 30]);
     await actions.removeCity(20);
 
     await actions.restoreCity(20);
@@ -49,7 +49,7 @@ describe('saved cities', () => {
   });
 
   it('leaves the state unchanged when the write fails', async () => {
-    const { device, stores, actions } = await setUpCities([10]);
+    const { device, stores, actions } = await createDeviceWithCities([10]);
     jest.spyOn(device.userDatabase, 'executeTransaction').mockRejectedValue(new Error('disk full'));
 
     await expect(actions.addCity(20)).rejects.toThrow('disk full');
@@ -60,7 +60,7 @@ describe('saved cities', () => {
 
 describe('reminders', () => {
   it('stores SQL syntax in a title as text', async () => {
-    const { device, actions } = await setUpCities([]);
+    const { device, actions } = await createDeviceWithCities([]);
     const title = "'); DROP TABLE records; --";
 
     await actions.saveReminder('id', buildReminder({ title }), 'active');
@@ -70,7 +70,7 @@ describe('reminders', () => {
   });
 
   it('advances updatedAt when the clock has moved backwards', async () => {
-    const { device, stores, actions } = await setUpCities([]);
+    const { device, stores, actions } = await createDeviceWithCities([]);
     await actions.saveReminder('id', buildReminder(), 'active');
     device.deviceEnvironment.setNow(Date.parse('2026-01-01T00:00Z'));
 

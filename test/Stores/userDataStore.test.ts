@@ -5,7 +5,7 @@ import { SERVICE_TIMEOUT_MS } from '@Utils/withTimeout';
 import { buildReminder } from '../support/builders';
 import { createTestDevice, loadTestStores, openTestDatabase } from '../support/createTestDevice';
 
-const DAMAGED_FILE = new Uint8Array(4096).fill(7);
+const CORRUPT_FILE = new Uint8Array(4096).fill(7);
 const NO_CHANGES = { upsertedRecords: [], purgedKeys: [] };
 
 async function loadStore(openDatabase) {
@@ -19,8 +19,8 @@ const getCityIds = (store) => store.getState().savedCities.map(({ cityId }) => c
 afterEach(() => jest.useRealTimers());
 
 describe('opening the database', () => {
-  it('fails on a damaged file without writing', async () => {
-    const database = await openTestDatabase(DAMAGED_FILE);
+  it('fails on a corrupt file without writing', async () => {
+    const database = await openTestDatabase(CORRUPT_FILE);
     const executeTransaction = jest.spyOn(database, 'executeTransaction');
 
     const store = await loadStore(async () => database);
@@ -34,7 +34,7 @@ describe('opening the database', () => {
     await (await loadTestStores(device)).actions.addCity(10);
     const openDatabase = jest
       .fn()
-      .mockResolvedValueOnce(await openTestDatabase(DAMAGED_FILE))
+      .mockResolvedValueOnce(await openTestDatabase(CORRUPT_FILE))
       .mockResolvedValue(device.userDatabase);
     const store = await loadStore(openDatabase);
 
@@ -61,7 +61,7 @@ describe('opening the database', () => {
     expect(getCityIds(store)).toEqual([10]);
   });
 
-  it('shares one read among concurrent loads, so that their timeouts do not add up', async () => {
+  it('shares one read among concurrent loads, so that their timeouts do not accumulate', async () => {
     const openDatabase = jest.fn().mockRejectedValue(new Error('I/O error'));
     const { loadRecords } = createUserDataStore(createRecordRepository(openDatabase)).getState();
 
@@ -89,24 +89,40 @@ describe('opening the database', () => {
     expect((await pendingStore).getState().loadStatus).toBe('failed');
   });
 
-  it('refuses a write after a failure', async () => {
+  it('rejects a write after a failure', async () => {
     const store = await loadStore(() => Promise.reject(new Error('I/O error')));
 
     await expect(store.getState().commitChanges(() => NO_CHANGES)).rejects.toThrow('loadStatus');
   });
+});
 
-  it('skips, counts and keeps an invalid stored record', async () => {
+describe('an invalid stored record', () => {
+  async function createDeviceWithInvalidRecord() {
     const device = await createTestDevice();
     await (await loadTestStores(device)).actions.addCity(10);
     await device.userDatabase.executeTransaction([
       { sql: "INSERT INTO records VALUES ('reminder:invalid', '{')" },
     ]);
+    const app = await loadTestStores(device);
+    await app.actions.addCity(20);
+    return { ...app, device };
+  }
 
-    const { stores, actions } = await loadTestStores(device);
-    await actions.addCity(20);
+  it('does not affect the valid records', async () => {
+    const { stores } = await createDeviceWithInvalidRecord();
 
     expect(getCityIds(stores.userData)).toEqual([10, 20]);
+  });
+
+  it('is counted', async () => {
+    const { stores } = await createDeviceWithInvalidRecord();
+
     expect(stores.userData.getState().invalidRecordCount).toBe(1);
+  });
+
+  it('stays in the database after a write', async () => {
+    const { device } = await createDeviceWithInvalidRecord();
+
     expect(await device.userDatabase.queryRows('SELECT key FROM records')).toContainEqual({
       key: 'reminder:invalid',
     });
@@ -133,7 +149,7 @@ describe('writing', () => {
     expect([...restartedApp.stores.userData.getState().records.keys()]).toEqual(['savedCity:10']);
   });
 
-  it('refuses a record that could not be read back', async () => {
+  it('rejects a record that could not be read back', async () => {
     const { actions } = await loadTestStores(await createTestDevice());
 
     await expect(actions.setWidgetCityIds([1, 2, 3, 4, 5])).rejects.toThrow();

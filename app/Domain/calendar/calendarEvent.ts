@@ -1,6 +1,6 @@
-import { MS_PER_MINUTE } from '../duration';
 import {
   getEventMinuteOfDay,
+  getEventWallTime,
   getLeadMinutes,
   getNextOccurrences,
   getOnceFireInstant,
@@ -33,7 +33,7 @@ export function buildCalendarEvent(reminder: ReminderContent, now: number): Cale
     // "GMT+03:00" is the one spelling of a fixed offset that both iOS and Android accept.
     timeZone: fixedOffset === null ? reminder.timeZone : buildFixedOffsetZone(fixedOffset),
     start: getEventStart(reminder, now),
-    repeatDays: [...new Set(getRepeatDays(reminder))].sort((left, right) => left - right),
+    repeatDays: [...new Set(getRepeatDays(reminder))].sort((first, second) => first - second),
     alarmLeadMinutes: getLeadMinutes(reminder),
   };
 }
@@ -43,10 +43,10 @@ export function isDailyEvent(event: CalendarEvent): boolean {
 }
 
 /** Returns one weekly series for each repeat day. One-time and daily events need no split. */
-export function splitByWeekday(event: CalendarEvent): CalendarEvent[] {
+export function splitEventByWeekday(event: CalendarEvent): CalendarEvent[] {
   if (event.repeatDays.length === 0 || isDailyEvent(event)) return [event];
   return event.repeatDays.map((weekday) =>
-    startOnOrAfter({ ...event, repeatDays: [weekday] }, event.start.epochDay),
+    advanceSeriesStart({ ...event, repeatDays: [weekday] }, event.start.epochDay),
   );
 }
 
@@ -59,11 +59,12 @@ export function detachGapOccurrence(event: CalendarEvent): CalendarEvent[] {
   if (resolvedStart.minuteOfDay === event.start.minuteOfDay) return [event];
   return [
     { ...event, start: resolvedStart, repeatDays: [] },
-    startOnOrAfter(event, event.start.epochDay + 1),
+    advanceSeriesStart(event, event.start.epochDay + 1),
   ];
 }
 
-function startOnOrAfter(series: CalendarEvent, minEpochDay: number): CalendarEvent {
+/** Returns `series` starting on its first repeat day on or after `minEpochDay`. */
+function advanceSeriesStart(series: CalendarEvent, minEpochDay: number): CalendarEvent {
   let epochDay = minEpochDay;
   while (!series.repeatDays.includes(getIsoWeekday(epochDay))) epochDay += 1;
   return { ...series, start: { ...series.start, epochDay } };
@@ -78,8 +79,7 @@ function getEventStart(reminder: ReminderContent, now: number): WallTime {
     throw new RangeError(`repeat "${reminder.repeat}" requires onceDate or customDays to be set`);
   }
 
-  const eventInstant = fireInstant + getLeadMinutes(reminder) * MS_PER_MINUTE;
-  const resolvedStart = getWallTime(eventInstant, reminder.timeZone);
+  const resolvedStart = getEventWallTime(reminder, fireInstant);
   if (isOneTime) return resolvedStart;
 
   // A series keeps the requested time. A gap that ends at midnight resolves to the following day.

@@ -5,7 +5,7 @@ import { findYearlyTransition, getOnsetWallTime, type YearlyRule } from './yearl
 
 const MS_PER_LEAP_YEAR = 366 * MS_PER_DAY;
 const EXPLICIT_YEAR_COUNT = 10;
-/** In 28 years each date falls on each weekday, which tells "Sunday >= 1" from "Sunday >= 2". */
+/** In 28 years each date falls on each weekday, which distinguishes "Sunday >= 1" from "Sunday >= 2". */
 const RULE_YEAR_COUNT = 28;
 
 /** Returns the lines of a VTIMEZONE component that is valid from the instant `start` onward. */
@@ -19,8 +19,8 @@ export function buildTimeZoneComponent(timeZone: string, start: number): string[
 function buildYearlyObservances(timeZone: string, start: number): string[] | null {
   const end = start + RULE_YEAR_COUNT * MS_PER_LEAP_YEAR;
   const transitions = getOffsetTransitions(timeZone, start, end);
-  const forwardTransitions = transitions.filter(isForward);
-  const backwardTransitions = transitions.filter((transition) => !isForward(transition));
+  const forwardTransitions = transitions.filter(isForwardTransition);
+  const backwardTransitions = transitions.filter((transition) => !isForwardTransition(transition));
   const daylight = findYearlyTransition(forwardTransitions, start, end);
   const standard = findYearlyTransition(backwardTransitions, start, end);
   if (!daylight || !standard) return null;
@@ -47,13 +47,13 @@ function buildExplicitObservances(timeZone: string, start: number): string[] {
   );
 }
 
-/** The zone data has no daylight flag, so an offset counts as daylight if it drops within a year. */
+/** The zone data has no daylight flag, so an offset counts as daylight if it decreases within a year. */
 function isDaylightTime(timeZone: string, instant: number): boolean {
   const [nextTransition] = getOffsetTransitions(timeZone, instant, instant + MS_PER_LEAP_YEAR);
-  return nextTransition !== undefined && !isForward(nextTransition);
+  return nextTransition !== undefined && !isForwardTransition(nextTransition);
 }
 
-function isForward(transition: OffsetTransition): boolean {
+function isForwardTransition(transition: OffsetTransition): boolean {
   return transition.offsetMinutes > transition.previousOffsetMinutes;
 }
 

@@ -16,7 +16,7 @@ export interface YearlyRule {
   offsetMinutes: number;
 }
 
-export interface YearlyTransition {
+interface YearlyTransition {
   rule: YearlyRule;
   /** The last transition of `rule` before the interval that was searched. */
   firstTransition: OffsetTransition;
@@ -34,10 +34,10 @@ export function findYearlyTransition(
   start: number,
   end: number,
 ): YearlyTransition | null {
-  const [sample] = transitions;
-  if (!sample) return null;
+  const [sampleTransition] = transitions;
+  if (!sampleTransition) return null;
 
-  const { epochDay, minuteOfDay } = getOnsetWallTime(sample);
+  const { epochDay, minuteOfDay } = getOnsetWallTime(sampleTransition);
   const sampleDate = new Date(epochDay * MS_PER_DAY);
   const firstYear = sampleDate.getUTCFullYear();
   const candidates = FIRST_MONTH_DAYS.map((firstMonthDay) => ({
@@ -45,8 +45,8 @@ export function findYearlyTransition(
     weekday: getIsoWeekday(epochDay),
     firstMonthDay,
     minuteOfDay,
-    previousOffsetMinutes: sample.previousOffsetMinutes,
-    offsetMinutes: sample.offsetMinutes,
+    previousOffsetMinutes: sampleTransition.previousOffsetMinutes,
+    offsetMinutes: sampleTransition.offsetMinutes,
   }));
   const rule = candidates.find(
     (candidate) =>
@@ -75,6 +75,6 @@ function getRuleTransition(rule: YearlyRule, year: number): OffsetTransition {
   return { instant, previousOffsetMinutes, offsetMinutes };
 }
 
-function isSameTransition(left: OffsetTransition, right: OffsetTransition): boolean {
-  return left.instant === right.instant && left.offsetMinutes === right.offsetMinutes;
+function isSameTransition(first: OffsetTransition, second: OffsetTransition): boolean {
+  return first.instant === second.instant && first.offsetMinutes === second.offsetMinutes;
 }

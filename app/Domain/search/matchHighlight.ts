@@ -1,6 +1,6 @@
 import { getCompactText, getSearchWords } from './searchText';
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }
@@ -12,7 +12,7 @@ const WORD_PATTERN = /[^\s\-./(]*[\s\-./(]*/g;
 const DIACRITIC_START_PATTERN = /^[\u0300-\u036f]/;
 
 /** Splits `text` so that the word prefixes which `query` matches are segments of their own. */
-export function splitByMatches(text: string, query: string): TextSegment[] {
+export function splitTextByMatches(text: string, query: string): TextSegment[] {
   const queryWords = getSearchWords(query);
   return (text.match(WORD_PATTERN) ?? [])
     .flatMap((word) => {

@@ -1,9 +1,9 @@
 import { UTC_CITY } from '../city';
 import { getCompactText } from './searchText';
 
-export interface AbbreviationMatch {
+interface AbbreviationMatch {
   abbreviation: string;
-  /** The most widely meant zone is first. */
+  /** In descending order of how commonly `abbreviation` refers to the zone. */
   timeZones: string[];
 }
 
@@ -93,8 +93,8 @@ export function matchAbbreviation(query: string): AbbreviationMatch | null {
 }
 
 /** Takes the first city of every zone, then the second of every zone, up to the maximum count. */
-export function selectAbbreviationCities<City>(citiesByZone: City[][]): City[] {
-  return Array.from({ length: MAX_ABBREVIATION_CITY_COUNT }, (_value, cityIndex) =>
+export function selectAbbreviationCities<Item>(citiesByZone: Item[][]): Item[] {
+  return Array.from({ length: MAX_ABBREVIATION_CITY_COUNT }, (_, cityIndex) =>
     citiesByZone.flatMap((cities) => cities[cityIndex] ?? []),
   )
     .flat()

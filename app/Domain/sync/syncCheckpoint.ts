@@ -20,7 +20,7 @@ const syncCheckpointSchema = z.object({
 
 export type Observation = z.infer<typeof observationSchema>;
 
-/** What this device knows about one account's sync store. It never leaves the device. */
+/** The last observed state of one account's sync store. It is stored locally and never synced. */
 export type SyncCheckpoint = z.infer<typeof syncCheckpointSchema>;
 
 export function buildEmptyCheckpoint(accountId: string, now: number): SyncCheckpoint {

@@ -1,3 +1,5 @@
+import { compareStrings } from '@Utils/compareStrings';
+
 import { MS_PER_DAY } from '../duration';
 import {
   getRecordKey,
@@ -9,9 +11,9 @@ import {
 } from '../userRecord';
 import { buildObservation, type Observation, type SyncCheckpoint } from './syncCheckpoint';
 
-export const TOMBSTONE_RETENTION_MS = 30 * MS_PER_DAY;
+const TOMBSTONE_RETENTION_MS = 30 * MS_PER_DAY;
 
-export interface SyncInput {
+interface SyncInput {
   localRecords: UserRecordMap;
   remotePayloads: ReadonlyMap<string, string>;
   /** Must belong to the account that `remotePayloads` came from. */
@@ -48,7 +50,7 @@ export function compareRecordVersions(first: UserRecord, second: UserRecord): nu
   );
 }
 
-/** Returns the writes that make the device and the sync store agree. */
+/** Returns the writes that make the device and the sync store consistent. */
 export function planSync(input: SyncInput): SyncPlan {
   const { localRecords, remotePayloads, checkpoint, now } = input;
   const localChanges: RecordChanges = { upsertedRecords: [], purgedKeys: [] };
@@ -71,7 +73,7 @@ export function planSync(input: SyncInput): SyncPlan {
         observations[key] = resolution.observation;
         break;
       case 'purge':
-        // No observation remains, so a tombstone that is published again gets a new 30 days.
+        // No observation remains, so the retention period restarts if the tombstone is pushed again.
         if (localRecords.has(key)) localChanges.purgedKeys.push(key);
         expiredKeys.push(key);
         break;
@@ -86,7 +88,7 @@ export function planSync(input: SyncInput): SyncPlan {
     recordsToPush: recordsToPush.sort(
       (first, second) => getPushRank(first, input) - getPushRank(second, input),
     ),
-    // An empty store proves no deletion to a stale device, so its last tombstone stays.
+    // A stale device infers no deletion from an empty store, so the last tombstone is retained.
     remoteKeysToPurge: expiredKeys.sort().slice(0, remotePayloads.size - 1),
     checkpoint: { accountId: checkpoint.accountId, lastSyncAt: now, observations },
   };
@@ -138,7 +140,7 @@ function resolveKey(key: string, input: SyncInput): KeyResolution {
     : { action: 'keep', observation };
 }
 
-/** `isStale` outlasts the first sync after a gap, because that sync can read an outdated cache. */
+/** `isStale` stays set after the first sync, because that sync can read an outdated cache. */
 function getObservation(key: string, { checkpoint, now }: SyncInput): Observation | null {
   const observation = checkpoint.observations[key];
   if (!observation) return null;
@@ -165,10 +167,4 @@ function getPushRank(record: UserRecord, { remotePayloads }: SyncInput): number 
 
 function isPastRetention(instant: number, now: number): boolean {
   return now - instant > TOMBSTONE_RETENTION_MS;
-}
-
-/** Compares by code unit, which is the same in every locale. */
-function compareStrings(first: string, second: string): number {
-  if (first === second) return 0;
-  return first < second ? -1 : 1;
 }

@@ -11,14 +11,14 @@ import {
   type WidgetSky,
 } from './widgetSky';
 
-export interface WidgetZone {
+interface WidgetZone {
   identifier: string;
   /** The UTC offset before the first of `transitions`. */
   initialOffsetMinutes: number;
   transitions: { epochSeconds: number; offsetMinutes: number }[];
 }
 
-export interface WidgetCity {
+interface WidgetCity {
   name: string;
   flag: string;
   zone: WidgetZone;

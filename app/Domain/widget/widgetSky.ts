@@ -10,7 +10,7 @@ import { generateStars, getStarOpacity } from '../sky/stars';
 import { flattenPath } from './flattenPath';
 
 /** Coordinates are fractions of the width and the height of the shape. */
-export type WidgetPolygon = Point[];
+type WidgetPolygon = Point[];
 
 export interface WidgetScenery {
   stars: WidgetPolygon[];

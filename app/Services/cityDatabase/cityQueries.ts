@@ -12,7 +12,7 @@ export const COORDINATE_SCALE = 10_000;
 const KM_PER_DEGREE = 111.2;
 const NEARBY_CITY_COUNT = 300;
 
-/** One JSON column crosses the native bridge faster than a column for each field. */
+/** The native module returns one JSON column faster than a column for each field. */
 const CITY_JSON = `json_object(
   'id', cities.id,
   'names', json_object(

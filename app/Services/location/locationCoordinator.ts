@@ -1,5 +1,6 @@
 import { buildZoneLocation, type City, type ClockLocation } from '@Domain/city';
 import type { Stores } from '@Stores/createStores';
+import { hasEnteredForeground } from '@Stores/deviceStore';
 import type { Unsubscribe } from '@Utils/emitter';
 import { withTimeout } from '@Utils/withTimeout';
 
@@ -28,7 +29,7 @@ interface LocationDependencies {
   keyValueStorage: KeyValueStorage;
 }
 
-/** A first fix can take longer than other service calls, and nothing waits for it. */
+/** The first position fix can take longer than other service calls, and nothing waits for it. */
 const POSITION_TIMEOUT_MS = 20_000;
 
 /** Names the pinned row. The row's zone is always the device's zone, whatever the position. */
@@ -98,7 +99,7 @@ export function createLocationCoordinator({
     });
   }
 
-  function publishAndRefresh(): void {
+  function publishAndRefreshLocation(): void {
     updateSnapshot({});
     void refreshLocation();
   }
@@ -107,10 +108,14 @@ export function createLocationCoordinator({
     refreshLocation,
 
     start() {
-      publishAndRefresh();
+      publishAndRefreshLocation();
       return stores.device.subscribe((state, previousState) => {
-        const hasEnteredForeground = state.isForeground && !previousState.isForeground;
-        if (hasEnteredForeground || state.timeZone !== previousState.timeZone) publishAndRefresh();
+        if (
+          hasEnteredForeground(state, previousState) ||
+          state.timeZone !== previousState.timeZone
+        ) {
+          publishAndRefreshLocation();
+        }
       });
     },
 

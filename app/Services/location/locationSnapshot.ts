@@ -2,7 +2,8 @@ import { LANGUAGES } from '@Domain/language';
 import * as z from 'zod/mini';
 
 import type { KeyValueStorage } from '../KeyValueStorage';
-import { readStoredValue, writeStoredValue } from '../storedValue';
+import { PERMISSION_STATUSES } from '../PermissionStatus';
+import { readStoredValue, writeOptionalValue } from '../storedValue';
 
 const SNAPSHOT_KEY = 'location';
 
@@ -18,7 +19,7 @@ const clockLocationSchema = z.object({
 });
 
 const snapshotSchema = z.object({
-  permission: z.enum(['granted', 'denied', 'unknown']),
+  permission: z.enum(PERMISSION_STATUSES),
   location: clockLocationSchema,
   /** The city of the last fix, with its own zone. Coordinates are never stored. */
   lastKnownCity: z.nullable(clockLocationSchema),
@@ -31,15 +32,7 @@ export function readLocationSnapshot(storage: KeyValueStorage): LocationSnapshot
   return readStoredValue(storage, SNAPSHOT_KEY, z.nullable(snapshotSchema), null);
 }
 
-/** Returns false if the write fails. The snapshot is a cache: the next launch recomputes it. */
-export function writeLocationSnapshot(
-  storage: KeyValueStorage,
-  snapshot: LocationSnapshot,
-): boolean {
-  try {
-    writeStoredValue(storage, SNAPSHOT_KEY, snapshot);
-    return true;
-  } catch {
-    return false;
-  }
+/** Never throws. The snapshot is a cache: the next launch recomputes it. */
+export function writeLocationSnapshot(storage: KeyValueStorage, snapshot: LocationSnapshot): void {
+  writeOptionalValue(storage, SNAPSHOT_KEY, snapshot);
 }

@@ -1,9 +1,7 @@
 import { type City, resolveLocation } from '@Domain/city';
-import { MS_PER_MINUTE } from '@Domain/duration';
-import { getLeadMinutes } from '@Domain/occurrences';
+import { getEventWallTime } from '@Domain/occurrences';
 import type { PlannedOccurrence } from '@Domain/schedulePlan';
 import { resolveSoundId } from '@Domain/sound';
-import { getWallTime } from '@Domain/wallTime';
 import type { Formatter } from '@Locales/formatter';
 
 import type { ReminderNotification } from '../Scheduler';
@@ -43,9 +41,8 @@ function formatEventTime(
   citiesById: ReadonlyMap<number, City>,
   { t, language, formatTime }: Formatter,
 ): string {
-  const eventInstant = fireInstant + getLeadMinutes(reminder) * MS_PER_MINUTE;
   return t(reminder.mode === 'beforeEvent' ? 'notifications.eventTime' : 'notifications.time', {
-    time: formatTime(getWallTime(eventInstant, reminder.timeZone).minuteOfDay),
+    time: formatTime(getEventWallTime(reminder, fireInstant).minuteOfDay),
     city: resolveLocation(reminder, citiesById).names[language],
   });
 }

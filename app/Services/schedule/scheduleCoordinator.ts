@@ -1,15 +1,17 @@
 import { MS_PER_MINUTE } from '@Domain/duration';
-import type { DeviceState } from '@Stores/deviceStore';
-import type { Unsubscribe } from '@Utils/emitter';
+import { type DeviceState, hasEnteredForeground } from '@Stores/deviceStore';
+import { createCoalescedTask } from '@Utils/coalescedTask';
+import { combineSubscriptions, type Unsubscribe } from '@Utils/emitter';
 import { isFulfilled } from '@Utils/isFulfilled';
-import { createSerialQueue } from '@Utils/serialQueue';
 import { withTimeout } from '@Utils/withTimeout';
 
 import type { PermissionStatus } from '../PermissionStatus';
 import type { NotificationAccess } from '../Scheduler';
 import { createScheduleReconciler, type ScheduleDependencies } from './scheduleReconciler';
 
-/** The only owner of the pending notifications and the only writer of the delivery store. */
+const MAX_ATTEMPT_COUNT = 2;
+
+/** The only writer of the pending notifications and of the delivery store. */
 export interface ScheduleCoordinator {
   /** Rebuilds now and after every event that can invalidate the schedule. */
   start(): Unsubscribe;
@@ -25,8 +27,7 @@ export interface ScheduleCoordinator {
 export function createScheduleCoordinator(dependencies: ScheduleDependencies): ScheduleCoordinator {
   const { stores, scheduler } = dependencies;
   const reconciler = createScheduleReconciler(dependencies);
-  const enqueueTask = createSerialQueue();
-  let queuedRebuild: Promise<void> | null = null;
+  const rebuildSchedule = createCoalescedTask(runRebuild).requestRun;
   let permissionRequest: Promise<PermissionStatus> | null = null;
 
   function storeAccess({ permission, hasExactAlarmAccess }: NotificationAccess): void {
@@ -63,20 +64,18 @@ export function createScheduleCoordinator(dependencies: ScheduleDependencies): S
     return (await reconciler.reconcileNotifications()) && isAccessCurrent;
   }
 
-  async function rebuildWithRetry(): Promise<void> {
-    const attempt = (): Promise<boolean> => attemptRebuild().catch(() => false);
-    const hasScheduleFailed = !(await attempt()) && !(await attempt());
+  async function runRebuild(): Promise<void> {
+    let hasScheduleFailed = true;
+    for (
+      let attemptIndex = 0;
+      hasScheduleFailed && attemptIndex < MAX_ATTEMPT_COUNT;
+      attemptIndex += 1
+    ) {
+      hasScheduleFailed = !(await attemptRebuild().catch(() => false));
+    }
     if (hasScheduleFailed !== stores.delivery.getState().hasScheduleFailed) {
       stores.delivery.setState({ hasScheduleFailed });
     }
-  }
-
-  function rebuildSchedule(): Promise<void> {
-    queuedRebuild ??= enqueueTask(() => {
-      queuedRebuild = null;
-      return rebuildWithRetry();
-    });
-    return queuedRebuild;
   }
 
   function requestRebuild(): void {
@@ -111,14 +110,12 @@ export function createScheduleCoordinator(dependencies: ScheduleDependencies): S
   }
 
   function isInvalidatingChange(device: DeviceState, previousDevice: DeviceState): boolean {
-    if (device.isForeground && !previousDevice.isForeground) return true;
+    if (hasEnteredForeground(device, previousDevice)) return true;
     if (device.timeZone !== previousDevice.timeZone) return true;
     if (device.now === previousDevice.now) return false;
-    return (
-      device.now - previousDevice.now !== MS_PER_MINUTE ||
-      device.now >= reconciler.getEarliestFireInstant() ||
-      stores.delivery.getState().hasScheduleFailed
-    );
+    const isClockAdjusted = device.now - previousDevice.now !== MS_PER_MINUTE;
+    const isOccurrenceDue = device.now >= reconciler.getEarliestFireInstant();
+    return isClockAdjusted || isOccurrenceDue || stores.delivery.getState().hasScheduleFailed;
   }
 
   function start(): Unsubscribe {
@@ -137,7 +134,7 @@ export function createScheduleCoordinator(dependencies: ScheduleDependencies): S
       scheduler.onDelivery(requestRebuild),
     ];
     requestRebuild();
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    return combineSubscriptions(subscriptions);
   }
 
   return { start, rebuildSchedule, requestPermission };

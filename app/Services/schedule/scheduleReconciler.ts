@@ -21,7 +21,7 @@ export interface ScheduleDependencies {
   deviceEnvironment: DeviceEnvironment;
 }
 
-export interface ScheduleReconciler {
+interface ScheduleReconciler {
   /**
    * Writes the difference between the plan and the pending notifications. Resolves to false if a
    * Scheduler call failed. Calls must not overlap, and the user data must be loaded.
@@ -38,12 +38,17 @@ export function createScheduleReconciler({
   scheduler,
   deviceEnvironment,
 }: ScheduleDependencies): ScheduleReconciler {
-  /** What this process has written. It starts empty, so a launch recreates every notification. */
+  /** The notifications written by this process. It starts empty, so a launch recreates every notification. */
   let writtenById = new Map<string, ReminderNotification>();
   let earliestFireInstant = Infinity;
 
   async function readPendingNotifications(): Promise<PendingNotification[]> {
-    return [...(await withTimeout(scheduler.getPendingNotifications(), 'getPendingNotifications'))];
+    const result = await withTimeout(
+      scheduler.getPendingNotifications(),
+      'getPendingNotifications',
+    );
+    if (Array.isArray(result)) return result;
+    throw new TypeError(`getPendingNotifications must return an array, received ${result}`);
   }
 
   function buildNotifications(now: number, reservedSlotCount: number): ReminderNotification[] {
@@ -81,25 +86,28 @@ export function createScheduleReconciler({
   }
 
   async function reconcileNotifications(): Promise<boolean> {
-    const reportedPending = await readPendingNotifications().catch(() => null);
-    const pending = reportedPending ?? [...writtenById.values()];
+    const reportedNotifications = await readPendingNotifications().catch(() => null);
+    const pendingNotifications = reportedNotifications ?? [...writtenById.values()];
     // Read after the pending list, so that a notification delivered meanwhile is not planned again.
     const now = deviceEnvironment.getNow();
-    const due = selectDueNotifications(pending, stores.userData.getState().reminders, now);
-    const planned = buildNotifications(now, due.length);
+    const { reminders } = stores.userData.getState();
+    const dueNotifications = selectDueNotifications(pendingNotifications, reminders, now);
+    const plannedNotifications = buildNotifications(now, dueNotifications.length);
 
-    const retained = [...due, ...planned];
-    const retainedIds = new Set(retained.map(({ id }) => id));
-    const pendingIds = new Set(pending.map(({ id }) => id));
+    const retainedNotifications = [...dueNotifications, ...plannedNotifications];
+    const retainedIds = new Set(retainedNotifications.map(({ id }) => id));
+    const pendingIds = new Set(pendingNotifications.map(({ id }) => id));
     const obsoleteIds = [...pendingIds].filter((id) => !retainedIds.has(id));
-    const outdated = planned.filter((entry) => needsWrite(entry, pendingIds.has(entry.id), now));
+    const outdatedNotifications = plannedNotifications.filter((notification) =>
+      needsWrite(notification, pendingIds.has(notification.id), now),
+    );
     writtenById = new Map([...writtenById].filter(([id]) => retainedIds.has(id)));
-    earliestFireInstant = Math.min(...retained.map(({ fireInstant }) => fireInstant));
+    earliestFireInstant = Math.min(...retainedNotifications.map(({ fireInstant }) => fireInstant));
 
     // Cancelling first keeps the pending count below the system limit.
     const isCancelled = await isFulfilled(cancelNotifications(obsoleteIds));
-    const isScheduled = await isFulfilled(scheduleNotifications(outdated));
-    return reportedPending !== null && isCancelled && isScheduled;
+    const isScheduled = await isFulfilled(scheduleNotifications(outdatedNotifications));
+    return reportedNotifications !== null && isCancelled && isScheduled;
   }
 
   return {
@@ -111,12 +119,12 @@ export function createScheduleReconciler({
 
 /** Returns the notifications of active reminders that the system is about to deliver. */
 function selectDueNotifications(
-  pending: PendingNotification[],
+  pendingNotifications: PendingNotification[],
   reminders: Reminder[],
   now: number,
 ): PendingNotification[] {
   const activeIds = new Set(reminders.filter(isActiveReminder).map(({ id }) => id));
-  return pending.filter(
+  return pendingNotifications.filter(
     ({ reminderId, fireInstant }) =>
       activeIds.has(reminderId) && fireInstant <= now && now - fireInstant < MAX_DELIVERY_DELAY_MS,
   );

@@ -13,9 +13,9 @@ import { type RemoteSnapshot, SyncQuotaError, type SyncStore } from '../SyncStor
 import type { RecordRepository } from '../userDatabase/recordRepository';
 import type { SyncConsent } from './syncConsent';
 
-export type ExchangeResult = 'synced' | 'quotaExceeded' | 'accountChanged';
+type ExchangeResult = 'synced' | 'quotaExceeded' | 'accountChanged';
 
-export interface RecordSynchronizer {
+interface RecordSynchronizer {
   /** Pulls, merges and pushes once. Rejects if a call fails or times out, or if sync turns off. */
   exchangeRecords(syncStore: SyncStore): Promise<ExchangeResult>;
   /** Purges the tombstones that expire without a sync. */
@@ -88,7 +88,7 @@ export function createRecordSynchronizer(
     }
     if (recordsToPush.length === 0) return 'synced';
 
-    const pushedCount = await pushWithinQuota(recordsToPush, (records) => {
+    const pushedCount = await pushRecordsWithinQuota(recordsToPush, (records) => {
       assertConsent();
       return withTimeout(syncStore.pushRecords(records), 'pushRecords');
     });
@@ -109,7 +109,7 @@ export function createRecordSynchronizer(
 }
 
 /** Pushes the longest prefix of `records` that fits, found by bisection, and returns its length. */
-async function pushWithinQuota(
+async function pushRecordsWithinQuota(
   records: UserRecord[],
   pushRecords: (records: UserRecord[]) => Promise<void>,
 ): Promise<number> {
@@ -122,7 +122,7 @@ async function pushWithinQuota(
   if (records.length === 1) return 0;
 
   const middleIndex = Math.floor(records.length / 2);
-  const pushedCount = await pushWithinQuota(records.slice(0, middleIndex), pushRecords);
+  const pushedCount = await pushRecordsWithinQuota(records.slice(0, middleIndex), pushRecords);
   if (pushedCount < middleIndex) return pushedCount;
-  return middleIndex + (await pushWithinQuota(records.slice(middleIndex), pushRecords));
+  return middleIndex + (await pushRecordsWithinQuota(records.slice(middleIndex), pushRecords));
 }

@@ -1,8 +1,10 @@
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@Domain/duration';
 import type { Stores } from '@Stores/createStores';
+import { hasEnteredForeground } from '@Stores/deviceStore';
 import type { SyncStatusState } from '@Stores/syncStatusStore';
-import type { Unsubscribe } from '@Utils/emitter';
-import { createSerialQueue } from '@Utils/serialQueue';
+import { createCoalescedTask } from '@Utils/coalescedTask';
+import { combineSubscriptions, type Unsubscribe } from '@Utils/emitter';
+import { ignoreRejection } from '@Utils/ignoreRejection';
 import { withTimeout } from '@Utils/withTimeout';
 
 import type { DeviceEnvironment } from '../DeviceEnvironment';
@@ -30,7 +32,7 @@ const STATUS_STATES = {
 
 type SyncOutcome = keyof typeof STATUS_STATES;
 
-export interface SyncCoordinatorDependencies {
+interface SyncCoordinatorDependencies {
   stores: Stores;
   recordRepository: RecordRepository;
   /** Null on a platform without iCloud. */
@@ -44,7 +46,7 @@ export interface SyncCoordinator {
   /** Syncs now and after every edit, remote change, foreground event and push message. */
   start(): Unsubscribe;
   /** Resolves after a sync that starts later than this call. Never rejects. */
-  syncNow(): Promise<void>;
+  syncRecords(): Promise<void>;
 }
 
 export function createSyncCoordinator(dependencies: SyncCoordinatorDependencies): SyncCoordinator {
@@ -56,8 +58,7 @@ export function createSyncCoordinator(dependencies: SyncCoordinatorDependencies)
     consent,
     dependencies.deviceEnvironment,
   );
-  const enqueueTask = createSerialQueue();
-  let queuedSync: Promise<void> | null = null;
+  const { requestRun: syncRecords, isRunQueued } = createCoalescedTask(runSync);
   let isStarted = false;
   let hasQuotaViolation = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -74,7 +75,7 @@ export function createSyncCoordinator(dependencies: SyncCoordinatorDependencies)
     stores.syncStatus.setState(STATUS_STATES[getDisabledOutcome() ?? outcome]);
   }
 
-  function suspendForAccountChange(): void {
+  function handleAccountChange(): void {
     try {
       consent.beginAccountChange();
       publishStatus('accountChanged');
@@ -109,64 +110,63 @@ export function createSyncCoordinator(dependencies: SyncCoordinatorDependencies)
     if (outcome !== 'requestFailed') {
       retryDelayMs = INITIAL_RETRY_DELAY_MS;
     } else if (isStarted) {
-      retryTimer = setTimeout(syncNow, retryDelayMs);
+      retryTimer = setTimeout(syncRecords, retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     }
   }
 
-  function syncNow(): Promise<void> {
-    queuedSync ??= enqueueTask(async () => {
-      queuedSync = null;
-      const outcome = await attemptSync().catch((): SyncOutcome => 'requestFailed');
-      // A queued sync supersedes this outcome.
-      if (!queuedSync) publishStatus(outcome);
-      updateRetryTimer(outcome);
-    });
-    return queuedSync;
+  async function runSync(): Promise<void> {
+    const outcome = await attemptSync().catch((): SyncOutcome => 'requestFailed');
+    // A queued sync supersedes this outcome.
+    if (!isRunQueued()) publishStatus(outcome);
+    updateRetryTimer(outcome);
   }
 
   function handleRemoteChange(change: RemoteChange): void {
     if (change === 'accountChanged') {
-      suspendForAccountChange();
+      handleAccountChange();
     } else if (change === 'quotaExceeded') {
-      // A sync here would repeat the refused push and receive this event again.
+      // A sync here would repeat the rejected push and receive this event again.
       hasQuotaViolation = true;
       publishStatus('quotaExceeded');
     } else {
-      void syncNow();
+      void syncRecords();
     }
   }
 
   function start(): Unsubscribe {
     isStarted = true;
-    const subscriptions = [
+    const unsubscribe = combineSubscriptions([
       syncStore?.onRemoteChange(handleRemoteChange),
-      pushGateway?.onMessage(syncNow),
-      stores.userData.subscribe((state, previous) => {
-        if (state.records !== previous.records || state.loadStatus !== previous.loadStatus) {
-          void syncNow();
+      pushGateway?.onMessage(syncRecords),
+      stores.userData.subscribe((state, previousState) => {
+        if (
+          state.records !== previousState.records ||
+          state.loadStatus !== previousState.loadStatus
+        ) {
+          void syncRecords();
         }
       }),
-      stores.device.subscribe((state, previous) => {
-        if (state.isForeground && !previous.isForeground) void syncNow();
+      stores.device.subscribe((state, previousState) => {
+        if (hasEnteredForeground(state, previousState)) void syncRecords();
       }),
-      stores.settings.subscribe((state, previous) => {
-        if (state.syncEnabled === previous.syncEnabled) return;
+      stores.settings.subscribe((state, previousState) => {
+        if (state.syncEnabled === previousState.syncEnabled) return;
         publishStatus('syncing');
-        void syncNow();
+        void syncRecords();
       }),
-    ];
+    ]);
     publishStatus('syncing');
-    void syncNow();
+    void syncRecords();
     // Push messages only shorten the delay of a sync, so a failed registration is not reported.
-    void Promise.allSettled([pushGateway?.registerDevice()]);
+    if (pushGateway) ignoreRejection(pushGateway.registerDevice());
 
     return () => {
       isStarted = false;
       clearTimeout(retryTimer);
-      subscriptions.forEach((unsubscribe) => unsubscribe?.());
+      unsubscribe();
     };
   }
 
-  return { start, syncNow };
+  return { start, syncRecords };
 }

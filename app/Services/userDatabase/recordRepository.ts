@@ -9,7 +9,7 @@ import {
 import type { OpenDatabase, SqlDatabase } from '../SqlDatabase';
 import { openMigratedDatabase } from './migrations';
 
-export interface StoredRecords {
+interface StoredRecords {
   records: Map<string, UserRecord>;
   /** Rows that failed validation. They stay in the database unchanged. */
   invalidRecordCount: number;

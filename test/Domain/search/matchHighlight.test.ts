@@ -1,4 +1,4 @@
-import { splitByMatches } from '@Domain/search/matchHighlight';
+import { splitTextByMatches } from '@Domain/search/matchHighlight';
 
 it.each([
   ['Tokyo', 'to', '[To]kyo'],
@@ -12,7 +12,7 @@ it.each([
   ['Mumbai', 'bombay', 'Mumbai'],
   ['St. Louis', '', 'St. Louis'],
 ])('highlights %s for the query "%s" as %s', (name, query, expectedText) => {
-  const segments = splitByMatches(name, query);
+  const segments = splitTextByMatches(name, query);
 
   expect(segments.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join('')).toBe(
     expectedText,

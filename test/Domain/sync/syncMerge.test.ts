@@ -11,11 +11,11 @@ describe('compareRecordVersions', () => {
     ['a later edit over a deletion', { updatedAt: LATER_TIMESTAMP }, { deleted: true }],
     ['a deletion over an edit of the same instant', { deleted: true }, { title: 'Z' }],
     ['the greater of two edits of the same instant', { title: 'a' }, { title: 'B' }],
-  ])('prefers %s on both devices', (_description, winnerFields, loserFields) => {
-    const [winner, loser] = [buildRecord(winnerFields), buildRecord(loserFields)];
+  ])('prefers %s on both devices', (_description, newerFields, olderFields) => {
+    const [newerRecord, olderRecord] = [buildRecord(newerFields), buildRecord(olderFields)];
 
-    expect(compareRecordVersions(winner, loser)).toBeGreaterThan(0);
-    expect(compareRecordVersions(loser, winner)).toBeLessThan(0);
+    expect(compareRecordVersions(newerRecord, olderRecord)).toBeGreaterThan(0);
+    expect(compareRecordVersions(olderRecord, newerRecord)).toBeLessThan(0);
   });
 
   it('returns 0 for equal records', () => {

@@ -1,7 +1,7 @@
 import { generateSkyline } from '@Domain/sky/skyline';
 import { flattenPath } from '@Domain/widget/flattenPath';
 
-function flattenToText(path: string) {
+function formatFlattenedPath(path: string) {
   return flattenPath(path).map((polygon) => polygon.map(({ x, y }) => `${x},${y}`).join(' '));
 }
 
@@ -13,7 +13,7 @@ it.each([
   ['a quadratic curve', 'M0 0q8 0 8 8z', ['0,0 6,2 8,8']],
   ['an empty path', '', []],
 ])('flattens %s', (_description, path, expected) => {
-  expect(flattenToText(path)).toEqual(expected);
+  expect(formatFlattenedPath(path)).toEqual(expected);
 });
 
 it('rejects an unsupported command', () => {

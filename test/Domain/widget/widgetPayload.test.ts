@@ -25,7 +25,7 @@ describe('cities', () => {
   it.each([
     ['the first four saved cities without a selection', [], 'ABCD'],
     ['the selection in its own order', [14, 11], 'EB'],
-    ['the first saved city in place of a deleted one', [99, 12], 'AC'],
+    ['the first saved city instead of a deleted one', [99, 12], 'AC'],
   ])('shows %s', (_description, selectedCityIds, expectedNames) => {
     const { mediumCities } = buildPayload({ savedCities: SAVED_CITIES, selectedCityIds });
 
@@ -76,7 +76,7 @@ describe('labels', () => {
     ]);
   });
 
-  it('carries the 12-hour setting and its labels', () => {
+  it('includes the 12-hour setting and its labels', () => {
     expect(buildPayload({ formatter: buildFormatter('en', false) })).toMatchObject({
       uses24HourClock: false,
       amLabel: 'AM',

@@ -21,7 +21,7 @@ it('has the content hash CITY_DATABASE_VERSION', () => {
   expect(computeDatabaseVersion(readCityDatabaseAsset())).toBe(CITY_DATABASE_VERSION);
 });
 
-it('has more than 10,000 places', () => {
+it('has more than 10,000 cities', () => {
   expect(cities.length).toBeGreaterThan(10_000);
 });
 

@@ -75,10 +75,17 @@ describe('findNearestCity', () => {
 describe('connection', () => {
   afterEach(() => jest.useRealTimers());
 
-  it('opens the database once, on first use', async () => {
+  it('does not open the database before the first query', () => {
+    const openDatabase = jest.fn(openTestCityDatabase);
+
+    createCityRepository(openDatabase);
+
+    expect(openDatabase).not.toHaveBeenCalled();
+  });
+
+  it('opens the database once for concurrent queries', async () => {
     const openDatabase = jest.fn(openTestCityDatabase);
     const lazyRepository = createCityRepository(openDatabase);
-    expect(openDatabase).not.toHaveBeenCalled();
 
     await Promise.all([lazyRepository.searchCities('a'), lazyRepository.searchCities('b')]);
 

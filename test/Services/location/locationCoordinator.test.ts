@@ -24,7 +24,7 @@ async function launchApp(permission: PermissionStatus, previousDevice?: TestDevi
   return { device, stores, geolocator, coordinator, getRow };
 }
 
-async function launchInBoston() {
+async function launchAppInBoston() {
   const app = await launchApp('granted');
   app.coordinator.start();
   await app.coordinator.refreshLocation();
@@ -53,7 +53,24 @@ it('names the nearest city after the user grants permission', async () => {
   expect(getRow()).toMatchObject({ permission: 'granted', name: 'Boston' });
 });
 
-it("shows the zone's city while a fix is pending, and ignores that fix once it is outdated", async () => {
+it("shows the zone's city while a fix is pending", async () => {
+  const { coordinator, geolocator, getRow } = await launchApp('granted');
+  let rowBeforeFix;
+  jest.spyOn(geolocator, 'getCoordinates').mockImplementation(async () => {
+    rowBeforeFix = getRow();
+    return BOSTON;
+  });
+
+  await coordinator.refreshLocation();
+
+  expect(rowBeforeFix).toMatchObject({
+    permission: 'granted',
+    name: 'New York',
+    countryCode: 'US',
+  });
+});
+
+it('ignores a fix that arrives after a later refresh', async () => {
   const { coordinator, geolocator, getRow } = await launchApp('granted');
   const pendingFix = { resolve: (_coordinates: typeof MIAMI) => {} };
   jest
@@ -69,26 +86,34 @@ it("shows the zone's city while a fix is pending, and ignores that fix once it i
   expect(getRow().name).toBe('Boston');
 });
 
-it('restores the previous row synchronously at launch and never replaces it meanwhile', async () => {
-  const { device } = await launchInBoston();
-  const { coordinator, stores, getRow } = await launchApp('granted', device);
+it('restores the previous row synchronously at launch', async () => {
+  const { device } = await launchAppInBoston();
+  const { coordinator, getRow } = await launchApp('granted', device);
 
   coordinator.start();
+
   expect(getRow()).toMatchObject({ permission: 'granted', name: 'Boston' });
+});
+
+it('does not replace the restored row during the first refresh', async () => {
+  const { device } = await launchAppInBoston();
+  const { coordinator, stores } = await launchApp('granted', device);
+  coordinator.start();
   const listener = jest.fn();
   stores.location.subscribe(listener);
+
   await coordinator.refreshLocation();
 
   expect(listener).not.toHaveBeenCalled();
 });
 
 it('does not restore a row of another zone', async () => {
-  const { device } = await launchInBoston();
-  const travelledDevice = {
+  const { device } = await launchAppInBoston();
+  const deviceInTokyo = {
     ...(await createTestDevice({ timeZone: 'Asia/Tokyo' })),
     keyValueStorage: device.keyValueStorage,
   };
-  const { coordinator, getRow } = await launchApp('denied', travelledDevice);
+  const { coordinator, getRow } = await launchApp('denied', deviceInTokyo);
 
   coordinator.start();
 
@@ -96,7 +121,7 @@ it('does not restore a row of another zone', async () => {
 });
 
 it('refreshes when the app enters the foreground', async () => {
-  const { device, geolocator, getRow } = await launchInBoston();
+  const { device, geolocator, getRow } = await launchAppInBoston();
   geolocator.coordinates = MIAMI;
 
   device.deviceEnvironment.updateSettings({ isForeground: false });
@@ -105,13 +130,21 @@ it('refreshes when the app enters the foreground', async () => {
   await waitFor(() => expect(getRow().name).toBe('Miami'));
 });
 
-it("replaces the city at once when the zone changes, then shows the zone's city", async () => {
-  const { device, geolocator, getRow } = await launchInBoston();
+it('shows the name of the new zone synchronously after a zone change', async () => {
+  const { device, geolocator, getRow } = await launchAppInBoston();
   geolocator.coordinates = null;
 
   device.deviceEnvironment.updateSettings({ timeZone: 'Asia/Calcutta' });
 
   expect(getRow()).toMatchObject({ name: 'Calcutta', timeZone: 'Asia/Calcutta' });
+});
+
+it("shows the new zone's city after a zone change without a fix", async () => {
+  const { device, geolocator, getRow } = await launchAppInBoston();
+  geolocator.coordinates = null;
+
+  device.deviceEnvironment.updateSettings({ timeZone: 'Asia/Calcutta' });
+
   await waitFor(() =>
     expect(getRow()).toMatchObject({ name: 'Kolkata', timeZone: 'Asia/Calcutta' }),
   );
@@ -121,7 +154,7 @@ it.each([
   ['returns nothing', () => Promise.resolve(null)],
   ['rejects', () => Promise.reject(new Error('location unavailable'))],
 ])('keeps the last known city when the fix %s', async (_description, getCoordinates) => {
-  const { coordinator, geolocator, getRow } = await launchInBoston();
+  const { coordinator, geolocator, getRow } = await launchAppInBoston();
   geolocator.getCoordinates = getCoordinates;
 
   await coordinator.refreshLocation();
@@ -130,7 +163,7 @@ it.each([
 });
 
 it("returns to the zone's city when permission is revoked", async () => {
-  const { coordinator, geolocator, getRow } = await launchInBoston();
+  const { coordinator, geolocator, getRow } = await launchAppInBoston();
   geolocator.permission = 'denied';
 
   await coordinator.refreshLocation();
@@ -139,7 +172,7 @@ it("returns to the zone's city when permission is revoked", async () => {
 });
 
 it('keeps the previous permission when reading it fails', async () => {
-  const { coordinator, geolocator, getRow } = await launchInBoston();
+  const { coordinator, geolocator, getRow } = await launchAppInBoston();
   jest.spyOn(geolocator, 'getPermission').mockRejectedValue(new Error('service unavailable'));
 
   await coordinator.refreshLocation();
@@ -158,6 +191,7 @@ it('shows the name of the zone when the city database fails', async () => {
 
 it('names the row when the storage is full', async () => {
   const { device, coordinator, getRow } = await launchApp('granted');
+  jest.spyOn(console, 'warn').mockImplementation();
   jest.spyOn(device.keyValueStorage, 'setString').mockImplementation(() => {
     throw new Error('disk full');
   });

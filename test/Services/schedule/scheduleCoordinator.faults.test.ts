@@ -6,10 +6,10 @@ import { TEST_NOW } from '../../support/createTestDevice';
 import {
   createSchedulingDevice,
   getPendingInstants,
-  launchScheduling,
-  launchWithReminder,
+  launchAppWithReminder,
+  launchSchedulingApp,
   setNow,
-} from '../../support/launchScheduling';
+} from '../../support/launchSchedulingApp';
 
 const FAULTS = {
   rejects: () => Promise.reject(new Error('Native call failed')),
@@ -35,29 +35,31 @@ const EDITED_INSTANTS = getNextOccurrences(buildReminder({ time: '10:00' }), TES
 beforeEach(() => jest.useFakeTimers());
 
 describe.each(FAULT_CASES)('when %s %s', (method, fault) => {
-  async function editWithFault(mockMethod: 'mockImplementation' | 'mockImplementationOnce') {
-    const app = await launchWithReminder();
+  async function editReminderWithFault(
+    mockMethod: 'mockImplementation' | 'mockImplementationOnce',
+  ) {
+    const app = await launchAppWithReminder();
     const spy = jest.spyOn(app.scheduler, method)[mockMethod](FAULTS[fault]);
     await app.saveReminder({ time: '10:00' });
     await jest.runAllTimersAsync();
     return { app, spy };
   }
 
-  it('retries a single failure at once', async () => {
-    const { app } = await editWithFault('mockImplementationOnce');
+  it('retries a single failure without a delay', async () => {
+    const { app } = await editReminderWithFault('mockImplementationOnce');
 
     expect(getPendingInstants(app.scheduler)).toEqual(EDITED_INSTANTS);
     expect(app.stores.delivery.getState().hasScheduleFailed).toBe(false);
   });
 
   it('reports a persistent failure', async () => {
-    const { app } = await editWithFault('mockImplementation');
+    const { app } = await editReminderWithFault('mockImplementation');
 
     expect(app.stores.delivery.getState().hasScheduleFailed).toBe(true);
   });
 
   it('recovers on the next minute tick', async () => {
-    const { app, spy } = await editWithFault('mockImplementation');
+    const { app, spy } = await editReminderWithFault('mockImplementation');
     spy.mockRestore();
 
     await setNow(app, TEST_NOW + MS_PER_MINUTE);
@@ -70,7 +72,7 @@ describe.each(FAULT_CASES)('when %s %s', (method, fault) => {
 it.each(['getAccess', 'getPendingNotifications', 'cancelNotifications'] as const)(
   'schedules an edit although %s keeps rejecting',
   async (method) => {
-    const { scheduler, saveReminder } = await launchWithReminder();
+    const { scheduler, saveReminder } = await launchAppWithReminder();
     jest.spyOn(scheduler, method).mockImplementation(FAULTS.rejects);
 
     await saveReminder({ time: '10:00' });
@@ -80,13 +82,13 @@ it.each(['getAccess', 'getPendingNotifications', 'cancelNotifications'] as const
 );
 
 it('cancels nothing while the user data fails to load', async () => {
-  const app = await launchWithReminder();
+  const app = await launchAppWithReminder();
   app.stopCoordinator();
   const userDatabase = Object.create(app.userDatabase, {
     queryRows: { value: FAULTS.rejects },
   });
 
-  const { stores } = await launchScheduling({ ...app, userDatabase });
+  const { stores } = await launchSchedulingApp({ ...app, userDatabase });
 
   expect(stores.userData.getState().loadStatus).toBe('failed');
   expect(app.scheduler.writeCalls).toEqual([]);
@@ -95,7 +97,7 @@ it('cancels nothing while the user data fails to load', async () => {
 it.each(['rejects', 'hangs'] as const)(
   'names the zone when the city database %s',
   async (fault) => {
-    const { scheduler, saveReminder } = await launchScheduling(await createSchedulingDevice(), {
+    const { scheduler, saveReminder } = await launchSchedulingApp(await createSchedulingDevice(), {
       getCitiesByIds: FAULTS[fault],
       searchCities: FAULTS[fault],
       findZoneCity: FAULTS[fault],

@@ -2,15 +2,15 @@ import { SERVICE_TIMEOUT_MS } from '@Utils/withTimeout';
 
 import {
   flushRebuilds,
-  launchWithReminder,
+  launchAppWithReminder,
   returnToForeground,
-} from '../../support/launchScheduling';
+} from '../../support/launchSchedulingApp';
 
 beforeEach(() => jest.useFakeTimers());
 
 describe('requestPermission', () => {
   it('schedules the saved reminders after a grant', async () => {
-    const { scheduler, coordinator } = await launchWithReminder('unknown');
+    const { scheduler, coordinator } = await launchAppWithReminder('unknown');
 
     await coordinator.requestPermission();
     await flushRebuilds();
@@ -19,7 +19,7 @@ describe('requestPermission', () => {
   });
 
   it('reports a denial in its result and in the delivery store', async () => {
-    const { scheduler, coordinator, stores } = await launchWithReminder('unknown');
+    const { scheduler, coordinator, stores } = await launchAppWithReminder('unknown');
     scheduler.promptResult = 'denied';
 
     expect(await coordinator.requestPermission()).toBe('denied');
@@ -27,7 +27,7 @@ describe('requestPermission', () => {
   });
 
   it.each(['granted', 'denied'] as const)('does not prompt when %s', async (permission) => {
-    const { scheduler, coordinator } = await launchWithReminder(permission);
+    const { scheduler, coordinator } = await launchAppWithReminder(permission);
     const requestPermission = jest.spyOn(scheduler, 'requestPermission');
 
     expect(await coordinator.requestPermission()).toBe(permission);
@@ -35,7 +35,7 @@ describe('requestPermission', () => {
   });
 
   it('prompts once for simultaneous calls', async () => {
-    const { scheduler, coordinator } = await launchWithReminder('unknown');
+    const { scheduler, coordinator } = await launchAppWithReminder('unknown');
     const requestPermission = jest.spyOn(scheduler, 'requestPermission');
 
     await Promise.all([coordinator.requestPermission(), coordinator.requestPermission()]);
@@ -44,7 +44,7 @@ describe('requestPermission', () => {
   });
 
   it('waits for the user without a timeout', async () => {
-    const { scheduler, coordinator } = await launchWithReminder('unknown');
+    const { scheduler, coordinator } = await launchAppWithReminder('unknown');
     const requestPermission = scheduler.requestPermission.bind(scheduler);
     jest.spyOn(scheduler, 'requestPermission').mockImplementation(async () => {
       await new Promise((resolve) => setTimeout(resolve, 10 * SERVICE_TIMEOUT_MS));
@@ -58,7 +58,7 @@ describe('requestPermission', () => {
   });
 
   it('reads the decision on the next foreground event if the prompt never settles', async () => {
-    const app = await launchWithReminder('unknown');
+    const app = await launchAppWithReminder('unknown');
     jest.spyOn(app.scheduler, 'requestPermission').mockReturnValue(new Promise(() => {}));
     const permission = app.coordinator.requestPermission();
     await flushRebuilds();
@@ -73,7 +73,7 @@ describe('requestPermission', () => {
     ['rejects', () => Promise.reject(new Error('No activity'))],
     ['returns undefined', async () => undefined as never],
   ])("resolves to 'unknown' if the prompt %s", async (_fault, implementation) => {
-    const { scheduler, coordinator } = await launchWithReminder('unknown');
+    const { scheduler, coordinator } = await launchAppWithReminder('unknown');
     jest.spyOn(scheduler, 'requestPermission').mockImplementation(implementation);
 
     expect(await coordinator.requestPermission()).toBe('unknown');
@@ -82,7 +82,7 @@ describe('requestPermission', () => {
 
 describe('a change of access in the system settings', () => {
   it('reports a permission revoked in the background, which is not a failure', async () => {
-    const app = await launchWithReminder();
+    const app = await launchAppWithReminder();
     app.scheduler.access.permission = 'denied';
 
     await returnToForeground(app);
@@ -94,7 +94,7 @@ describe('a change of access in the system settings', () => {
   });
 
   it('still cancels the notifications of a paused reminder after a revocation', async () => {
-    const app = await launchWithReminder();
+    const app = await launchAppWithReminder();
     app.scheduler.access.permission = 'denied';
 
     await app.saveReminder({ state: 'paused' });
@@ -103,7 +103,7 @@ describe('a change of access in the system settings', () => {
   });
 
   it('schedules nothing until a denied permission is granted', async () => {
-    const app = await launchWithReminder('denied');
+    const app = await launchAppWithReminder('denied');
     expect(app.scheduler.listNotifications()).toEqual([]);
     app.scheduler.access.permission = 'granted';
 
@@ -113,7 +113,7 @@ describe('a change of access in the system settings', () => {
   });
 
   it('recreates every notification when exact-alarm access changes', async () => {
-    const app = await launchWithReminder();
+    const app = await launchAppWithReminder();
     const notifications = app.scheduler.listNotifications();
     app.scheduler.access.hasExactAlarmAccess = false;
 

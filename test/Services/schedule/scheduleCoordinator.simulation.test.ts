@@ -7,8 +7,8 @@ import { TEST_NOW } from '../../support/createTestDevice';
 import {
   createSchedulingDevice,
   flushRebuilds,
-  launchHeadless,
-} from '../../support/launchScheduling';
+  launchHeadlessApp,
+} from '../../support/launchSchedulingApp';
 import {
   buildReminderArbitrary,
   PROPERTY_SEED,
@@ -60,10 +60,10 @@ async function simulateYear(options: SimulationOptions) {
   const { scheduler, deviceEnvironment } = device;
   const expectedKeys: string[] = [];
   const deliveredKeys: string[] = [];
-  let app = await launchHeadless(device);
+  let app = await launchHeadlessApp(device);
 
   async function deliverNotifications(end: number) {
-    const headlessApp = options.rebuildsOnDelivery ? await launchHeadless(device) : null;
+    const headlessApp = options.rebuildsOnDelivery ? await launchHeadlessApp(device) : null;
     let [notification] = scheduler.listNotifications();
     while (notification && notification.fireInstant <= end) {
       deviceEnvironment.setNow(Math.min(notification.fireInstant + options.deliveryDelayMs, end));
@@ -80,7 +80,7 @@ async function simulateYear(options: SimulationOptions) {
   for (const session of generateSessions(options)) {
     deviceEnvironment.setNow(session.start);
     deviceEnvironment.updateSettings({ timeZone: session.timeZone });
-    if (session.isRestart) app = await launchHeadless(device);
+    if (session.isRestart) app = await launchHeadlessApp(device);
     const stopCoordinator = app.coordinator.start();
 
     const id = `reminder-${session.reminderIndex}`;

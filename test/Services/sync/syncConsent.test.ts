@@ -6,17 +6,17 @@ const ACCOUNT_CHANGED = { status: 'off', reason: 'accountChanged' };
 async function createSyncedApp() {
   const app = await createSyncApp();
   await app.actions.addCity(10);
-  await app.syncNow();
+  await app.syncRecords();
   return app;
 }
 
 async function confirmAccount(app) {
   app.stores.settings.getState().updateSettings({ syncEnabled: true });
-  await app.syncNow();
+  await app.syncRecords();
 }
 
 describe('account change', () => {
-  it('turns sync off at once when the store reports it', async () => {
+  it('turns sync off synchronously when the store reports it', async () => {
     const app = await createSyncedApp();
     app.start();
 
@@ -31,7 +31,7 @@ describe('account change', () => {
     closedApp.syncStore.changeAccount();
     const app = await restartSyncApp(closedApp);
 
-    await app.syncNow();
+    await app.syncRecords();
 
     expect(app.syncStore.account.payloads.size).toBe(0);
     expect(app.getSyncStatus()).toEqual(ACCOUNT_CHANGED);
@@ -46,7 +46,7 @@ describe('account change', () => {
     });
 
     app.start();
-    await app.syncNow();
+    await app.syncRecords();
 
     expect(app.syncStore.account.payloads.size).toBe(0);
   });
@@ -59,7 +59,7 @@ describe('account change', () => {
     });
 
     app.syncStore.changeAccount();
-    await app.syncNow();
+    await app.syncRecords();
     stopSync();
 
     expect(app.syncStore.account.payloads.size).toBe(0);
@@ -68,7 +68,7 @@ describe('account change', () => {
   it('is still reported after a restart', async () => {
     const app = await createSyncedApp();
     app.syncStore.changeAccount();
-    await app.syncNow();
+    await app.syncRecords();
 
     const restartedApp = await restartSyncApp(app);
     restartedApp.start();
@@ -80,13 +80,13 @@ describe('account change', () => {
     const app = await createSyncedApp();
     const otherApp = await createSyncApp(new FakeCloudAccount('other'));
     await otherApp.actions.addCity(20);
-    await otherApp.syncNow();
+    await otherApp.syncRecords();
     advanceDays(40, app);
     app.syncStore.changeAccount(otherApp.syncStore.account);
-    await app.syncNow();
+    await app.syncRecords();
 
     await confirmAccount(app);
-    await otherApp.syncNow();
+    await otherApp.syncRecords();
 
     expect(app.getCityIds().sort()).toEqual([10, 20]);
     expect(otherApp.getCityIds().sort()).toEqual([10, 20]);
@@ -95,11 +95,11 @@ describe('account change', () => {
   it('needs a new confirmation for each account', async () => {
     const app = await createSyncedApp();
     app.syncStore.changeAccount();
-    await app.syncNow();
+    await app.syncRecords();
     await confirmAccount(app);
 
     app.syncStore.changeAccount();
-    await app.syncNow();
+    await app.syncRecords();
 
     expect(app.syncStore.account.payloads.size).toBe(0);
   });
@@ -110,7 +110,7 @@ describe('account change', () => {
       { sql: "UPDATE sync_checkpoint SET payload = '{'" },
     ]);
 
-    await app.syncNow();
+    await app.syncRecords();
 
     expect(app.getSyncStatus()).toEqual(ACCOUNT_CHANGED);
   });

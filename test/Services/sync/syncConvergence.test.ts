@@ -9,7 +9,7 @@ import {
   advanceDays,
   createSyncApp,
   restartSyncApp,
-  syncInOrder,
+  syncAppsInOrder,
 } from '../../support/launchSyncApp';
 
 const PROPERTY_OPTIONS = { seed: 2027, numRuns: 60 };
@@ -31,13 +31,13 @@ function buildScenarioArbitrary(dayCounts) {
   const weightedTypes = {
     edit: 10,
     sync: 8,
-    syncConcurrently: 2,
+    syncAppsConcurrently: 2,
     advanceTime: 4,
     toggleOffline: 2,
     failPush: 1,
     restart: 1,
   };
-  const step = fc.record({
+  const stepArbitrary = fc.record({
     type: fc.oneof(
       ...Object.entries(weightedTypes).map(([type, weight]) => ({
         arbitrary: fc.constant(type),
@@ -49,10 +49,10 @@ function buildScenarioArbitrary(dayCounts) {
     recordId: fc.integer({ min: 1, max: 3 }),
     dayCount: fc.constantFrom(...dayCounts),
   });
-  const clockSkewMs = fc.constantFrom(0, -MS_PER_HOUR, MS_PER_HOUR, -3 * MS_PER_DAY, MS_PER_DAY);
+  const skewArbitrary = fc.constantFrom(0, -MS_PER_HOUR, MS_PER_HOUR, -3 * MS_PER_DAY, MS_PER_DAY);
   return fc.record({
-    clockSkews: fc.tuple(clockSkewMs, clockSkewMs, clockSkewMs),
-    steps: fc.array(step, { maxLength: 100, size: 'max' }),
+    clockSkews: fc.tuple(skewArbitrary, skewArbitrary, skewArbitrary),
+    steps: fc.array(stepArbitrary, { maxLength: 100, size: 'max' }),
   });
 }
 
@@ -67,15 +67,15 @@ function getLivePayloads(records) {
 
 /**
  * Syncs all `apps` at once, and returns the payloads that one of them pushed and another overwrote.
- * A device that then goes more than 30 days without a sync cannot tell that from a deletion.
+ * A device that then goes more than 30 days without a sync cannot distinguish that from a deletion.
  */
-async function syncConcurrently(account, apps) {
+async function syncAppsConcurrently(account, apps) {
   const initialPayloads = new Set(account.payloads.values());
   const seenPayloads = new Set();
   const unsubscribe = account.onWrite(() => {
     account.payloads.forEach((payload) => seenPayloads.add(payload));
   });
-  await Promise.all(apps.map(({ syncNow }) => syncNow()));
+  await Promise.all(apps.map(({ syncRecords }) => syncRecords()));
   unsubscribe();
   const finalPayloads = new Set(account.payloads.values());
   return [...seenPayloads].filter(
@@ -114,9 +114,9 @@ async function runScenario({ clockSkews, steps }) {
     const { syncStore } = app;
     const handlers = {
       edit: () => applyEdit(app, step, `Title ${stepIndex}`),
-      sync: () => app.syncNow(),
-      syncConcurrently: async () =>
-        overwrittenPayloads.push(...(await syncConcurrently(account, apps))),
+      sync: () => app.syncRecords(),
+      syncAppsConcurrently: async () =>
+        overwrittenPayloads.push(...(await syncAppsConcurrently(account, apps))),
       advanceTime: () => advanceDays(step.dayCount, ...apps),
       toggleOffline: () => syncStore.setMode(syncStore.mode === 'ok' ? 'offline' : 'ok'),
       failPush: () => syncStore.failNextRequests('pushRecords'),
@@ -129,7 +129,7 @@ async function runScenario({ clockSkews, steps }) {
     syncStore.setMode('ok');
     syncStore.failNextRequests('pushRecords', 0);
   }
-  await syncInOrder(...apps, ...apps);
+  await syncAppsInOrder(...apps, ...apps);
   return { account, apps, newestWrites, deletedPayloads, overwrittenPayloads };
 }
 
@@ -150,12 +150,17 @@ describe('three devices with random edits, offline periods, clock skew and faile
       for (const app of apps) expect(getRecords(app)).toEqual(newestWrites);
     }));
 
-  it('converge without a duplicate city, and then stop writing', () =>
+  it('stop writing once they have converged', () =>
     assertScenarios(LONG_DAY_COUNTS, async ({ account, apps }) => {
       const { revision } = account;
-      await syncInOrder(...apps);
+
+      await syncAppsInOrder(...apps);
 
       expect(account.revision).toBe(revision);
+    }));
+
+  it('converge without a duplicate city', () =>
+    assertScenarios(LONG_DAY_COUNTS, ({ apps }) => {
       for (const app of apps) {
         expect(getLivePayloads(getRecords(app))).toEqual(getLivePayloads(getRecords(apps[0])));
         expect(app.getCityIds()).toEqual([...new Set(apps[0].getCityIds())]);

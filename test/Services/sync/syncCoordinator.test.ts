@@ -1,26 +1,15 @@
-import { SERVICE_TIMEOUT_MS } from '@Utils/withTimeout';
-
 import { buildReminder, buildSavedCity } from '../../support/builders';
 import { createTestDevice } from '../../support/createTestDevice';
 import {
   createSyncApp,
   createSyncPair,
+  flushSyncs,
   launchSyncApp,
   restartSyncApp,
+  startSyncApp,
 } from '../../support/launchSyncApp';
 
 const SYNCED = { status: 'synced', reason: null };
-const REQUEST_FAILED = { status: 'unavailable', reason: 'requestFailed' };
-
-/** Runs every sync that needs no timer. */
-const flushSyncs = () => jest.advanceTimersByTimeAsync(0);
-
-async function startApp() {
-  const app = await createSyncApp();
-  const stopSync = app.start();
-  await flushSyncs();
-  return { ...app, stopSync };
-}
 
 /** Changes the store without an event, as if the app had been suspended. */
 function injectCityWithoutEvent({ syncStore }, cityId) {
@@ -33,7 +22,7 @@ beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] })
 afterEach(() => jest.useRealTimers());
 
 describe('triggers', () => {
-  it('shows a city added in flight mode on a second device after reconnecting', async () => {
+  it('shows a city added offline on a second device after reconnecting', async () => {
     const { phone, tablet } = await createSyncPair();
     phone.syncStore.setMode('offline');
     phone.start();
@@ -52,7 +41,7 @@ describe('triggers', () => {
     const app = await createSyncApp();
     app.syncStore.setMode('offline');
     await app.actions.addCity(10);
-    await app.syncNow();
+    await app.syncRecords();
     app.syncStore.setMode('ok');
 
     (await restartSyncApp(app)).start();
@@ -62,7 +51,7 @@ describe('triggers', () => {
   });
 
   it('pulls when the app returns to the foreground', async () => {
-    const app = await startApp();
+    const app = await startSyncApp();
     app.device.deviceEnvironment.updateSettings({ isForeground: false });
     injectCityWithoutEvent(app, 10);
 
@@ -73,7 +62,7 @@ describe('triggers', () => {
   });
 
   it('pulls when a push message arrives', async () => {
-    const app = await startApp();
+    const app = await startSyncApp();
     injectCityWithoutEvent(app, 10);
 
     app.pushGateway.emitMessage();
@@ -92,12 +81,21 @@ describe('triggers', () => {
     expect(app.getSyncStatus()).toEqual(SYNCED);
   });
 
-  it('uploads nothing while sync is off, and catches up when it is turned on', async () => {
-    const app = await startApp();
+  it('uploads nothing while sync is off', async () => {
+    const app = await startSyncApp();
+    app.stores.settings.getState().updateSettings({ syncEnabled: false });
+
+    await app.actions.addCity(10);
+    await flushSyncs();
+
+    expect(app.syncStore.account.payloads.size).toBe(0);
+  });
+
+  it('uploads earlier edits when sync is turned on', async () => {
+    const app = await startSyncApp();
     app.stores.settings.getState().updateSettings({ syncEnabled: false });
     await app.actions.addCity(10);
     await flushSyncs();
-    expect(app.syncStore.account.payloads.size).toBe(0);
 
     app.stores.settings.getState().updateSettings({ syncEnabled: true });
     await flushSyncs();
@@ -106,7 +104,7 @@ describe('triggers', () => {
   });
 
   it('cancels the upload when sync is turned off during the pull', async () => {
-    const app = await startApp();
+    const app = await startSyncApp();
     app.syncStore.setMode('slow');
     await app.actions.addCity(10);
     await flushSyncs();
@@ -128,7 +126,7 @@ describe('triggers', () => {
     await jest.runAllTimersAsync();
 
     expect([phone.getReminderTitles(), tablet.getReminderTitles()]).toEqual([['B'], ['B']]);
-    // The third write repairs the store if the losing edit arrived last.
+    // The third write repairs the store if the superseded edit arrived last.
     expect(account.revision).toBeLessThanOrEqual(3);
   });
 });
@@ -140,7 +138,7 @@ describe('status', () => {
     ['offline', { status: 'offline', reason: null }],
     ['refused', { status: 'unavailable', reason: 'signedOut' }],
   ])('reflects a store in mode "%s"', async (mode, expectedStatus) => {
-    const app = await startApp();
+    const app = await startSyncApp();
 
     app.syncStore.setMode(mode);
     await flushSyncs();
@@ -156,8 +154,8 @@ describe('status', () => {
     expect(app.getSyncStatus()).toEqual({ status: 'unavailable', reason: 'unsupportedPlatform' });
   });
 
-  it('reports a quota violation from the server without pushing again', async () => {
-    const app = await startApp();
+  it('reports a quota violation from the server without starting a sync', async () => {
+    const app = await startSyncApp();
     const pullRecords = jest.spyOn(app.syncStore, 'pullRecords');
 
     app.syncStore.emitRemoteChange('quotaExceeded');
@@ -165,90 +163,5 @@ describe('status', () => {
 
     expect(app.getSyncStatus()).toEqual({ status: 'unavailable', reason: 'quotaExceeded' });
     expect(pullRecords).not.toHaveBeenCalled();
-  });
-});
-
-describe('failures', () => {
-  it('doubles the retry delay up to five minutes', async () => {
-    const app = await startApp();
-    const retryDelaysInSeconds = [];
-    app.syncStore.failNextRequests('pushRecords', 10);
-    await app.actions.addCity(10);
-    await flushSyncs();
-
-    while (app.getSyncStatus().status !== 'synced') {
-      const failedAt = jest.now();
-      await jest.advanceTimersToNextTimerAsync();
-      retryDelaysInSeconds.push((jest.now() - failedAt) / 1000);
-    }
-
-    expect(retryDelaysInSeconds).toEqual([2, 4, 8, 16, 32, 64, 128, 256, 300, 300]);
-  });
-
-  it('stops retrying when the coordinator stops', async () => {
-    const app = await startApp();
-    app.syncStore.failNextRequests('pullRecords');
-    await app.syncNow();
-
-    app.stopSync();
-
-    expect(jest.getTimerCount()).toBe(0);
-  });
-
-  it.each(['getStatus', 'pullRecords', 'pushRecords'])(
-    'accepts edits while %s hangs, and recovers after the timeout',
-    async (methodName) => {
-      const app = await startApp();
-      jest.spyOn(app.syncStore, methodName).mockReturnValueOnce(new Promise(() => {}));
-      await app.actions.addCity(10);
-      await flushSyncs();
-
-      await app.actions.addCity(20);
-      await jest.advanceTimersByTimeAsync(SERVICE_TIMEOUT_MS);
-
-      expect(app.syncStore.account.payloads.size).toBe(2);
-      expect(app.getSyncStatus()).toEqual(SYNCED);
-    },
-  );
-
-  it.each([null, undefined])('keeps local data when the first pull returns %s', async (result) => {
-    const app = await createSyncApp();
-    await app.actions.addCity(10);
-    jest.spyOn(app.syncStore, 'pullRecords').mockResolvedValue(result);
-
-    await app.syncNow();
-
-    expect(app.getSyncStatus()).toEqual(REQUEST_FAILED);
-    expect(app.getCityIds()).toEqual([10]);
-  });
-
-  it('downloads a record on retry when the disk was full', async () => {
-    const app = await startApp();
-    jest
-      .spyOn(app.device.userDatabase, 'executeTransaction')
-      .mockRejectedValueOnce(new Error('disk full'));
-    app.syncStore.injectRecords([{ kind: 'savedCity', value: buildSavedCity({ cityId: 10 }) }]);
-    await flushSyncs();
-    expect(app.getSyncStatus()).toEqual(REQUEST_FAILED);
-
-    await jest.runAllTimersAsync();
-
-    expect(app.getCityIds()).toEqual([10]);
-  });
-
-  it.each([
-    ['pull', 1000],
-    ['push', 4000],
-  ])('keeps an edit made during a slow %s', async (_requestName, elapsedMs) => {
-    const app = await startApp();
-    app.syncStore.mode = 'slow';
-    await app.actions.saveReminder('id', buildReminder({ title: 'First' }), 'active');
-    await jest.advanceTimersByTimeAsync(elapsedMs);
-
-    await app.actions.saveReminder('id', buildReminder({ title: 'Second' }), 'active');
-    await jest.runAllTimersAsync();
-
-    expect(app.getReminderTitles()).toEqual(['Second']);
-    expect(app.syncStore.account.payloads.get('reminder:id')).toContain('Second');
   });
 });

@@ -1,6 +1,6 @@
 import { AppText } from '@Components/AppText';
 import { FONT_FAMILIES } from '@Constants/typography';
-import { splitByMatches } from '@Domain/search/matchHighlight';
+import { splitTextByMatches } from '@Domain/search/matchHighlight';
 import { createThemedStyles } from '@Hooks/createThemedStyles';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
@@ -15,7 +15,7 @@ export function HighlightedName({ name, query }: HighlightedNameProps): ReactEle
   const styles = useStyles();
   return (
     <AppText weight="medium" style={styles.name}>
-      {splitByMatches(name, query).map(({ text, isMatch }, index) =>
+      {splitTextByMatches(name, query).map(({ text, isMatch }, index) =>
         isMatch ? (
           <Text key={index} style={styles.match}>
             {text}

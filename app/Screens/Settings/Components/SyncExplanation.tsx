@@ -25,7 +25,10 @@ export function SyncExplanation({ status, reason }: SyncStatusState): ReactEleme
     return <SectionNote>{t('settings.sync.notes.unsupportedPlatform')}</SectionNote>;
   }
   if (reason !== null) {
-    const retryAction = { label: t('common.retry'), onPress: () => void syncCoordinator.syncNow() };
+    const retryAction = {
+      label: t('common.retry'),
+      onPress: () => void syncCoordinator.syncRecords(),
+    };
     return (
       <Banner
         icon={PROBLEM_ICONS[reason]}

@@ -22,8 +22,8 @@ export async function createSchedulingDevice(permission: PermissionStatus = 'gra
 
 type SchedulingDevice = Awaited<ReturnType<typeof createSchedulingDevice>>;
 
-/** Creates the stores and a coordinator that is not started, as a background handler has them. */
-export async function launchHeadless(device: SchedulingDevice, cityRepository?: CityRepository) {
+/** Creates the stores and a coordinator that is not started, as in a background handler. */
+export async function launchHeadlessApp(device: SchedulingDevice, cityRepository?: CityRepository) {
   const { stores, actions } = await loadTestStores(device, cityRepository);
   const coordinator = createScheduleCoordinator({ ...device, stores });
 
@@ -37,16 +37,19 @@ export async function launchHeadless(device: SchedulingDevice, cityRepository?: 
 }
 
 /** Starts a coordinator and waits for its first rebuild. */
-export async function launchScheduling(device: SchedulingDevice, cityRepository?: CityRepository) {
-  const app = await launchHeadless(device, cityRepository);
+export async function launchSchedulingApp(
+  device: SchedulingDevice,
+  cityRepository?: CityRepository,
+) {
+  const app = await launchHeadlessApp(device, cityRepository);
   const stopCoordinator = app.coordinator.start();
   await flushRebuilds();
   return { ...app, stopCoordinator };
 }
 
 /** Launches on a new device, saves one daily reminder and clears the recorded write calls. */
-export async function launchWithReminder(permission: PermissionStatus = 'granted') {
-  const app = await launchScheduling(await createSchedulingDevice(permission));
+export async function launchAppWithReminder(permission: PermissionStatus = 'granted') {
+  const app = await launchSchedulingApp(await createSchedulingDevice(permission));
   await app.saveReminder();
   app.scheduler.writeCalls.length = 0;
   return app;
