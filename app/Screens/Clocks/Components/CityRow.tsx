@@ -1,6 +1,7 @@
 import { SwipeToDelete } from '@Components/SwipeToDelete';
 import type { City } from '@Domain/city';
 import { useCityStore, useFormatter } from '@Hooks/useStores';
+import { useTapHandlers } from '@Hooks/useTapHandlers';
 import { memo, type ReactElement, useCallback, useMemo } from 'react';
 import { type AccessibilityActionEvent, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -8,7 +9,6 @@ import { useStore } from 'zustand';
 import { useClocksStores } from '../ClocksContext';
 import type { CityActions } from '../hooks/useCityActions';
 import { useDisplayedInstant } from '../hooks/useDisplayedInstant';
-import { useTapHandlers } from '../hooks/useTapHandlers';
 import { SkyRow } from './SkyRow';
 
 interface CityRowProps {

@@ -12,6 +12,7 @@ import { createThemedStyles } from '@Hooks/createThemedStyles';
 import { useClockChangeText } from '@Hooks/useClockChangeText';
 import { useDeleteReminder } from '@Hooks/useDeleteReminder';
 import { useDeviceStore, useFormatter } from '@Hooks/useStores';
+import { useTapHandlers } from '@Hooks/useTapHandlers';
 import { useToast } from '@Hooks/useToast';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, useCallback } from 'react';
@@ -43,6 +44,9 @@ export const ReminderListItem = memo(function ReminderListItem({
   const clockChangeText = useClockChangeText(reminder);
   const deleteReminder = useDeleteReminder();
   const handleDelete = useCallback(() => deleteReminder(reminder), [deleteReminder, reminder]);
+  const tapHandlers = useTapHandlers(() =>
+    navigation.navigate('ReminderEditor', { reminderId: reminder.id }),
+  );
 
   const repeatSummary = formatRepeatSummary(reminder, firstWeekday, formatter);
   const statusText =
@@ -71,7 +75,7 @@ export const ReminderListItem = memo(function ReminderListItem({
           aria-label={spokenParts.filter(Boolean).join(', ')}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={handleDelete}
-          onPress={() => navigation.navigate('ReminderEditor', { reminderId: reminder.id })}
+          {...tapHandlers}
           style={styles.content}
         >
           <ReminderHeading
