@@ -1,27 +1,13 @@
 import { SKY_PALETTE } from '@Constants/skyPalette';
 import { DAY_PHASES, getDayPhase } from '@Domain/dayPhase';
 import { DIMMED_GLOW_OPACITY, getCelestialPosition, GLOW_STOPS } from '@Domain/sky/celestialBody';
-import { mixColors, parseHexColor } from '@Domain/sky/color';
+import { mixColors } from '@Domain/sky/color';
 import { interpolateNumber, type Point, type Rect, type SkyLayout } from '@Domain/sky/geometry';
 import { getGradientOffsets, getGradientStops, getSkyTextColor } from '@Domain/sky/skyColors';
 import { formatIsoTime, parseIsoTime } from '@Domain/wallTime';
 
+import { getContrast, MIN_CONTRAST } from '../../support/contrast';
 import { QUARTER_HOURS, SKY_LAYOUTS } from './skyLayouts';
-
-const MIN_CONTRAST = 4.5;
-
-function getLuminance(color: string) {
-  const [red, green, blue] = parseHexColor(color).map((channel) => {
-    const value = channel / 255;
-    return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red! + 0.7152 * green! + 0.0722 * blue!;
-}
-
-function getContrast(firstColor: string, secondColor: string) {
-  const luminances = [firstColor, secondColor].map(getLuminance);
-  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
-}
 
 function getGradientColor(minuteOfDay: number, layout: SkyLayout, y: number) {
   const [zenithColor, middleColor, horizonColor] = getGradientStops(minuteOfDay);
