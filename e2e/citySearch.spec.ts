@@ -1,57 +1,47 @@
-import type { Page } from '@playwright/test';
-
-import { CITY_IDS, expect, openApp, openTab, saveCities, test } from './support/preview';
-
-const UTC_CITY_ID = 1;
-
-async function searchCities(page: Page, query: string) {
-  await page.getByTestId('add-button').click();
-  await getInput(page).fill(query);
-}
-
-function getInput(page: Page) {
-  return page.getByTestId('city-search-input');
-}
-
-function getResults(page: Page) {
-  return page.getByTestId(/^city-result-/);
-}
-
-function getResult(page: Page, cityId: number) {
-  return page.getByTestId(`city-result-${cityId}`);
-}
+import {
+  getSearchInput,
+  getSearchResult,
+  getSearchResults,
+  searchCities,
+} from './support/citySearch';
+import { getClockRow, openWithCities } from './support/clocks';
+import { getAddButton, getButton, pressButton } from './support/controls';
+import { clearFaultsAndRetry, installFaults } from './support/faults';
+import { CITY_IDS, expect, openApp, test } from './support/preview';
+import { openNewReminder, openZoneSearch } from './support/reminderEditor';
 
 test('adds Tokyo with its flag and time after a search for "tok"', async ({ page }) => {
   await openApp(page);
   await searchCities(page, 'tok');
-  await expect(getResults(page).first()).toHaveAccessibleName(/^Tokyo, Japan, 04:2\d, Night$/);
+  await expect(getSearchResults(page).first()).toHaveAccessibleName(
+    /^Tokyo, Japan, 04:2\d, Night$/,
+  );
 
-  await getResults(page).first().click();
+  await getSearchResults(page).first().click();
 
-  const row = page.getByTestId(`clock-row-${CITY_IDS.tokyo}`);
+  const row = getClockRow(page, CITY_IDS.tokyo);
   await expect(row).toContainText('🇯🇵');
   await expect(row).toContainText(/04:2\d/);
-  await expect(getInput(page)).toBeHidden();
+  await expect(getSearchInput(page)).toBeHidden();
 });
 
 test('opens with a focused field and suggestions', async ({ page }) => {
   await openApp(page);
 
-  await page.getByTestId('add-button').click();
+  await getAddButton(page).click();
 
-  await expect(getInput(page)).toBeFocused();
+  await expect(getSearchInput(page)).toBeFocused();
   await expect(page.getByRole('heading', { name: 'Around the world' })).toBeVisible();
-  await expect(getResult(page, CITY_IDS.london)).toBeVisible();
+  await expect(getSearchResult(page, CITY_IDS.london)).toBeVisible();
 });
 
 test('disables a city that is already added', async ({ page }) => {
-  await openApp(page);
-  await saveCities(page, [CITY_IDS.tokyo]);
+  await openWithCities(page, [CITY_IDS.tokyo]);
 
   await searchCities(page, 'tok');
 
-  await expect(getResult(page, CITY_IDS.tokyo)).toBeDisabled();
-  await expect(getResult(page, CITY_IDS.tokyo)).toHaveAccessibleName(/Already added/);
+  await expect(getSearchResult(page, CITY_IDS.tokyo)).toBeDisabled();
+  await expect(getSearchResult(page, CITY_IDS.tokyo)).toHaveAccessibleName(/Already added/);
 });
 
 test('displays names in the language of the interface', async ({ page }) => {
@@ -59,40 +49,35 @@ test('displays names in the language of the interface', async ({ page }) => {
 
   await searchCities(page, 'tokyo');
 
-  await expect(getResults(page).first()).toHaveAccessibleName(/^Токио, Япония/);
+  await expect(getSearchResults(page).first()).toHaveAccessibleName(/^Токио, Япония/);
 });
 
 test('saves UTC like a city', async ({ page }) => {
   await openApp(page);
   await searchCities(page, 'utc');
 
-  await getResult(page, UTC_CITY_ID).click();
+  await getSearchResult(page, CITY_IDS.utc).click();
 
-  await expect(page.getByTestId(`clock-row-${UTC_CITY_ID}`)).toContainText(/19:2\d/);
+  await expect(getClockRow(page, CITY_IDS.utc)).toContainText(/19:2\d/);
 });
 
-test("chooses a reminder's zone, even a city that is already added", async ({ page }) => {
-  await openApp(page);
-  await saveCities(page, [CITY_IDS.tokyo]);
-  await openTab(page, 'Reminders');
-  await page.getByTestId('add-button').click();
-  const zoneField = page.getByRole('button', { name: /^Time zone/ });
-  await zoneField.click();
-  await page.getByRole('button', { name: 'Search for a city' }).click();
-  await getInput(page).fill('tok');
+test("selects a reminder's zone, even a city that is already added", async ({ page }) => {
+  await openNewReminder(page);
+  await openZoneSearch(page);
+  await getSearchInput(page).fill('tok');
 
-  await getResult(page, CITY_IDS.tokyo).click();
+  await getSearchResult(page, CITY_IDS.tokyo).click();
 
-  await expect(zoneField).toContainText('Tokyo');
+  await expect(getButton(page, /^Time zone,/)).toContainText('Tokyo');
 });
 
-test('labels abbreviation matches and keeps name matches in view', async ({ page }) => {
+test('labels abbreviation matches and keeps name matches in the viewport', async ({ page }) => {
   await openApp(page);
 
   await searchCities(page, 'ist');
 
-  await expect(getResults(page).first()).toContainText('MumbaiIST');
-  await expect(page.getByRole('button', { name: /^Istanbul/ })).toBeInViewport();
+  await expect(getSearchResults(page).first()).toContainText('MumbaiIST');
+  await expect(getButton(page, /^Istanbul/)).toBeInViewport();
 });
 
 test('returns from no results to the suggestions when the query is cleared', async ({ page }) => {
@@ -100,33 +85,33 @@ test('returns from no results to the suggestions when the query is cleared', asy
   await searchCities(page, 'zzzq');
   await expect(page.getByText('No cities found')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Clear search' }).click();
+  await pressButton(page, 'Clear search');
 
-  await expect(getInput(page)).toBeFocused();
-  await expect(getResult(page, CITY_IDS.london)).toBeVisible();
+  await expect(getSearchInput(page)).toBeFocused();
+  await expect(getSearchResult(page, CITY_IDS.london)).toBeVisible();
 });
 
 test('scrolls to the first result when the query changes', async ({ page }) => {
   await openApp(page);
   await searchCities(page, 's');
-  await getResults(page).nth(25).scrollIntoViewIfNeeded();
+  await getSearchResults(page).nth(25).scrollIntoViewIfNeeded();
 
-  await getInput(page).fill('t');
+  await getSearchInput(page).fill('t');
 
-  await expect(getResult(page, CITY_IDS.tokyo)).toBeInViewport();
-  await expect(getInput(page)).toBeFocused();
+  await expect(getSearchResult(page, CITY_IDS.tokyo)).toBeInViewport();
+  await expect(getSearchInput(page)).toBeFocused();
 });
 
-test('refuses a 51st city with a message', async ({ page }) => {
+test('rejects a 51st city with a message', async ({ page }) => {
   await openApp(page, { scenario: 'full' });
   await searchCities(page, 'tromso');
   const messages = page.getByText('You have 50 cities, the maximum');
   await expect(messages).toHaveCount(1);
 
-  await page.getByRole('button', { name: /^Tromsø/ }).click();
+  await pressButton(page, /^Tromsø/);
 
   await expect(messages).toHaveCount(2);
-  await expect(getInput(page)).toHaveValue('tromso');
+  await expect(getSearchInput(page)).toHaveValue('tromso');
 });
 
 test('keeps the query and shows an error when saving fails', async ({ page }) => {
@@ -136,10 +121,10 @@ test('keeps the query and shows an error when saving fails', async ({ page }) =>
   });
   await searchCities(page, 'tok');
 
-  await getResult(page, CITY_IDS.tokyo).click();
+  await getSearchResult(page, CITY_IDS.tokyo).click();
 
   await expect(page.getByText('Couldn’t save that')).toBeVisible();
-  await expect(getInput(page)).toHaveValue('tok');
+  await expect(getSearchInput(page)).toHaveValue('tok');
 });
 
 test('ignores a second press while the first is being saved', async ({ page }) => {
@@ -154,35 +139,35 @@ test('ignores a second press while the first is being saved', async ({ page }) =
   });
   await searchCities(page, '');
 
-  await getResult(page, CITY_IDS.tokyo).click();
-  await getResult(page, CITY_IDS.london).click();
+  await getSearchResult(page, CITY_IDS.tokyo).click();
+  await getSearchResult(page, CITY_IDS.london).click();
   await page.evaluate(() => window.dispatchEvent(new Event('resumeSave')));
 
-  await expect(page.getByTestId(`clock-row-${CITY_IDS.tokyo}`)).toBeVisible();
-  await expect(page.getByTestId(`clock-row-${CITY_IDS.london}`)).toHaveCount(0);
+  await expect(getClockRow(page, CITY_IDS.tokyo)).toBeVisible();
+  await expect(getClockRow(page, CITY_IDS.london)).toHaveCount(0);
 });
 
-test('ignores the late response to an earlier query', async ({ page }) => {
+test('ignores the stale response to an earlier query', async ({ page }) => {
   await openApp(page);
   await page.evaluate(async () => {
     const { cityRepository } = window.preview.runtime;
-    const { searchCities } = cityRepository;
-    const lateResults = await searchCities('lon');
+    const originalSearch = cityRepository.searchCities;
+    const staleResults = await originalSearch('lon');
     cityRepository.searchCities = (query) =>
       query === 'lon'
-        ? new Promise((resolve) => window.addEventListener('respond', () => resolve(lateResults)))
-        : searchCities(query);
+        ? new Promise((resolve) => window.addEventListener('respond', () => resolve(staleResults)))
+        : originalSearch(query);
   });
   await searchCities(page, 'lon');
-  await getInput(page).fill('bombay');
-  await expect(getResults(page)).toHaveCount(1);
+  await getSearchInput(page).fill('bombay');
+  await expect(getSearchResults(page)).toHaveCount(1);
 
   await page.evaluate(() => {
     window.dispatchEvent(new Event('respond'));
     return new Promise((resolve) => requestIdleCallback(resolve));
   });
 
-  await expect(getResults(page)).toHaveText([/Mumbai/]);
+  await expect(getSearchResults(page)).toHaveText([/Mumbai/]);
 });
 
 test('shows a progress indicator until the first response', async ({ page }) => {
@@ -197,21 +182,12 @@ test('shows a progress indicator until the first response', async ({ page }) => 
 });
 
 test('recovers from an unreadable city database with Retry', async ({ page }) => {
-  await page.addInitScript(() => {
-    window.configureServices = (services) => {
-      const { openCityDatabase } = services;
-      services.openCityDatabase = () =>
-        sessionStorage.getItem('isRepaired')
-          ? openCityDatabase()
-          : Promise.reject(new Error('missing asset'));
-    };
-  });
+  await installFaults(page, { openCityDatabase: 'rejects' });
   await openApp(page);
   await searchCities(page, 'bombay');
   await expect(page.getByText('Can’t search cities')).toBeVisible();
-  await page.evaluate(() => sessionStorage.setItem('isRepaired', 'true'));
 
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await clearFaultsAndRetry(page);
 
-  await expect(getResults(page)).toHaveText([/Mumbai/]);
+  await expect(getSearchResults(page)).toHaveText([/Mumbai/]);
 });

@@ -2,36 +2,23 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
+import { getSearchResult, searchCities } from './support/citySearch';
+import { getClockRow, goToTime, openWithCities } from './support/clocks';
 import {
-  CITY_IDS,
-  expect,
-  getPendingNotifications,
-  openApp,
+  disableToastDismissal,
+  getButton,
+  getTextbox,
   pickDate,
-  pickTime,
-  saveCities,
-  test,
-} from './support/preview';
+  pressButton,
+} from './support/controls';
+import { getPendingNotifications } from './support/device';
+import { CITY_IDS, expect, openApp, type PreviewParameters, test } from './support/preview';
+import { saveCities } from './support/userData';
 
-function getRow(page: Page, cityId: number | 'location') {
-  return page.getByTestId(`clock-row-${cityId}`);
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-async function openCitySheet(page: Page, cityId: number, parameters: Record<string, string> = {}) {
-  await openApp(page, parameters);
-  await saveCities(page, [cityId]);
-  await getRow(page, cityId).click();
+async function openCitySheet(page: Page, cityId: number, parameters: PreviewParameters = {}) {
+  await openWithCities(page, [cityId], parameters);
+  await getClockRow(page, cityId).click();
   return page.getByRole('dialog');
-}
-
-async function goToTime(page: Page, date: string, time: string) {
-  await pressButton(page, 'Go to a time');
-  await pickDate(page, date);
-  await pickTime(page, time);
 }
 
 test('shows the date, the zone and the next clock change of a city', async ({ page }) => {
@@ -43,22 +30,23 @@ test('shows the date, the zone and the next clock change of a city', async ({ pa
   await expect(sheet).toContainText('Clocks go back 1 h on 4 April');
 });
 
-test('offers no removal of the current location', async ({ page }) => {
+test('omits Remove for the current location', async ({ page }) => {
   await openApp(page);
 
-  await getRow(page, 'location').click();
+  await getClockRow(page, 'location').click();
 
   await expect(page.getByRole('dialog', { name: 'New York' })).toContainText('Same time as you');
-  await expect(page.getByRole('button', { name: 'Remove' })).toBeHidden();
+  await expect(getButton(page, 'Remove')).toBeHidden();
 });
 
 test('removes the city with an undo toast', async ({ page }) => {
   await openCitySheet(page, CITY_IDS.tokyo);
+  await disableToastDismissal(page);
 
   await pressButton(page, 'Remove');
 
-  await expect(getRow(page, CITY_IDS.tokyo)).toBeHidden();
-  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await expect(getClockRow(page, CITY_IDS.tokyo)).toBeHidden();
+  await expect(getButton(page, 'Undo')).toBeVisible();
 });
 
 test('goes to the end of a daylight-saving gap for a skipped time', async ({ page }) => {
@@ -66,8 +54,8 @@ test('goes to the end of a daylight-saving gap for a skipped time', async ({ pag
 
   await goToTime(page, '28 March 2027', '01:30');
 
-  await expect(getRow(page, CITY_IDS.london)).toContainText('02:00');
-  await expect(getRow(page, 'location')).toContainText('21:00');
+  await expect(getClockRow(page, CITY_IDS.london)).toContainText('02:00');
+  await expect(getClockRow(page, 'location')).toContainText('21:00');
 });
 
 test('marks a time that is not the present', async ({ page }) => {
@@ -75,7 +63,7 @@ test('marks a time that is not the present', async ({ page }) => {
   await expect(sheet).not.toContainText('Chosen time');
 
   await goToTime(page, '19 January 2027', '09:00');
-  await getRow(page, CITY_IDS.tokyo).click();
+  await getClockRow(page, CITY_IDS.tokyo).click();
 
   await expect(sheet).toContainText('Chosen time');
 });
@@ -99,7 +87,7 @@ test('shares the displayed time of every city as plain text', async ({ page }) =
   await openCitySheet(page, CITY_IDS.london);
   await saveCities(page, [CITY_IDS.tokyo]);
   await goToTime(page, '19 January 2027', '16:00');
-  await getRow(page, CITY_IDS.london).click();
+  await getClockRow(page, CITY_IDS.london).click();
 
   const downloadEvent = page.waitForEvent('download');
   await pressButton(page, 'Share times');
@@ -130,18 +118,17 @@ test('schedules a reminder from one city at a time chosen in another', async ({ 
     ['London', CITY_IDS.london],
     ['Bengaluru', CITY_IDS.bengaluru],
   ] as const) {
-    await page.getByTestId('add-button').click();
-    await page.getByTestId('city-search-input').fill(query);
-    await page.getByTestId(`city-result-${cityId}`).click();
-    await expect(getRow(page, cityId)).toBeVisible();
+    await searchCities(page, query);
+    await getSearchResult(page, cityId).click();
+    await expect(getClockRow(page, cityId)).toBeVisible();
   }
 
-  await getRow(page, CITY_IDS.newYork).click();
+  await getClockRow(page, CITY_IDS.newYork).click();
   await goToTime(page, '19 January 2027', '09:00');
-  await expect(getRow(page, CITY_IDS.bengaluru)).toContainText('19:30');
-  await getRow(page, CITY_IDS.london).click();
+  await expect(getClockRow(page, CITY_IDS.bengaluru)).toContainText('19:30');
+  await getClockRow(page, CITY_IDS.london).click();
   await pressButton(page, 'Remind me at this time');
-  await page.getByRole('textbox', { name: 'Title' }).fill('Planning call');
+  await getTextbox(page, 'Title').fill('Planning call');
   await pressButton(page, 'Save');
 
   await expect

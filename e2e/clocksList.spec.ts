@@ -1,30 +1,34 @@
 import type { Page } from '@playwright/test';
 
-import { getClockRow, getDisplayedCityIds } from './support/clocks';
-import { dragTouch, getCenter, swipeLeft } from './support/gestures';
-import { CITY_IDS, expect, openApp, saveCities, test } from './support/preview';
+import { getSearchResult, searchCities } from './support/citySearch';
+import { getClockRow, getDisplayedCityIds, openWithCities } from './support/clocks';
+import { disableToastDismissal, pressButton } from './support/controls';
+import {
+  dragRowAbove,
+  dragTouch,
+  getCenter,
+  swipeLeft,
+  waitUntilActionable,
+} from './support/gestures';
+import { CITY_IDS, DEMO, expect, openApp, test } from './support/preview';
 
 const { london, paris, tokyo } = CITY_IDS;
-const LONG_PRESS_MS = 900;
 
 async function openWithThreeCities(page: Page) {
-  await openApp(page);
-  await saveCities(page, [london, paris, tokyo]);
+  await openWithCities(page, [london, paris, tokyo]);
   await expectCityOrder(page, [london, paris, tokyo]);
-  await getClockRow(page, tokyo).click({ trial: true });
+  await waitUntilActionable(getClockRow(page, tokyo));
 }
 
 function expectCityOrder(page: Page, cityIds: number[]) {
   return expect.poll(() => getDisplayedCityIds(page)).toEqual(cityIds);
 }
 
-async function dragThirdRowToTop(page: Page) {
-  const start = await getCenter(getClockRow(page, tokyo));
-  const end = await getCenter(getClockRow(page, london));
-  await dragTouch(page, start, { x: end.x, y: end.y - 30 }, LONG_PRESS_MS);
+function dragThirdRowToTop(page: Page) {
+  return dragRowAbove(getClockRow(page, tokyo), getClockRow(page, london));
 }
 
-function failWrites(page: Page) {
+function rejectWrites(page: Page) {
   return page.evaluate(() => {
     window.preview.runtime.stores.userData.setState({
       commitChanges: () => Promise.reject(new Error('disk full')),
@@ -47,9 +51,9 @@ test('keeps a dragged order after a restart', async ({ page }) => {
 });
 
 test('scrolls the list while a dragged row is held at its edge', async ({ page }) => {
-  await openApp(page, { scenario: 'demo' });
+  await openApp(page, DEMO);
   const row = getClockRow(page, london);
-  // The list ignores a press until it has measured its rows; a lifted row is enlarged.
+  // The list ignores a press until it has measured its rows; the active row is enlarged.
   await expect(async () => {
     await row.hover();
     await page.mouse.down();
@@ -65,7 +69,7 @@ test('scrolls the list while a dragged row is held at its edge', async ({ page }
 
 test('reverts a drag that cannot be saved', async ({ page }) => {
   await openWithThreeCities(page);
-  await failWrites(page);
+  await rejectWrites(page);
 
   await dragThirdRowToTop(page);
 
@@ -75,18 +79,19 @@ test('reverts a drag that cannot be saved', async ({ page }) => {
 
 test('deletes a row on a swipe and restores its position on Undo', async ({ page }) => {
   await openWithThreeCities(page);
+  await disableToastDismissal(page);
 
   await swipeLeft(getClockRow(page, paris));
   await expect(page.getByText('Paris removed')).toBeVisible();
   await expectCityOrder(page, [london, tokyo]);
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await pressButton(page, 'Undo');
 
   await expectCityOrder(page, [london, paris, tokyo]);
 });
 
-test('slides a row back when its deletion cannot be saved', async ({ page }) => {
+test('restores a swiped row when its deletion cannot be saved', async ({ page }) => {
   await openWithThreeCities(page);
-  await failWrites(page);
+  await rejectWrites(page);
 
   await swipeLeft(getClockRow(page, paris));
 
@@ -119,7 +124,7 @@ test('opens no sheet after a drag', async ({ page }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-test('opens no sheet after an abandoned swipe with a mouse', async ({ page }) => {
+test('opens no sheet after a cancelled swipe with a mouse', async ({ page }) => {
   await openWithThreeCities(page);
   const { x, y } = await getCenter(getClockRow(page, paris));
 
@@ -134,7 +139,7 @@ test('opens no sheet after an abandoned swipe with a mouse', async ({ page }) =>
 });
 
 test('scrolls the list on a vertical swipe without reordering', async ({ page }) => {
-  await openApp(page, { scenario: 'demo' });
+  await openApp(page, DEMO);
   await expect.poll(() => getDisplayedCityIds(page)).toHaveLength(5);
   const cityIds = await getDisplayedCityIds(page);
 
@@ -145,11 +150,10 @@ test('scrolls the list on a vertical swipe without reordering', async ({ page })
 });
 
 test('scrolls to a city that was added from search', async ({ page }) => {
-  await openApp(page, { scenario: 'demo' });
-  await page.getByTestId('add-button').click();
-  await page.getByTestId('city-search-input').fill('paris');
+  await openApp(page, DEMO);
+  await searchCities(page, 'paris');
 
-  await page.getByTestId(`city-result-${paris}`).click();
+  await getSearchResult(page, paris).click();
 
   await expect(getClockRow(page, paris)).toBeInViewport({ ratio: 0.99 });
 });

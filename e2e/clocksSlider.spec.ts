@@ -1,38 +1,19 @@
 import type { Page } from '@playwright/test';
 
-import { dragSlider, getClockRow } from './support/clocks';
+import { dragSlider, getClockRow, goToTime, openWithCities } from './support/clocks';
+import { getButton, pressButton } from './support/controls';
+import { setDeviceTime } from './support/device';
 import { swipeLeft } from './support/gestures';
-import {
-  CITY_IDS,
-  expect,
-  openApp,
-  pickDate,
-  pickTime,
-  saveCities,
-  setDeviceTime,
-  test,
-} from './support/preview';
+import { CITY_IDS, expect, openApp, test } from './support/preview';
 
 const { london, paris, tokyo } = CITY_IDS;
-const LUANDA_ID = 2240449;
 /** 07:20 in New York. */
 const EARLY_MORNING = '2027-01-11T12:20:00Z';
 
-async function openWithCities(page: Page, cityIds: number[], parameters = {}) {
-  await openApp(page, parameters);
-  await saveCities(page, cityIds);
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-/** Fixes Tuesday 19 January at 09:00 in New York. */
+/** Sets the fixed instant to Tuesday 19 January at 09:00 in New York. */
 async function goToNextTuesday(page: Page) {
   await getClockRow(page, 'location').click();
-  await pressButton(page, 'Go to a time');
-  await pickDate(page, '19 January 2027');
-  await pickTime(page, '09:00');
+  await goToTime(page, '19 January 2027', '09:00');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
@@ -46,7 +27,7 @@ test('advances every row by 3 h on a drag and returns to now on Reset', async ({
 
   await expect(getClockRow(page, london)).toContainText(/19:2\d/);
   await expect(getClockRow(page, tokyo)).toContainText(/04:2\d/);
-  await expect(page.getByRole('button', { name: 'Reset' })).toBeHidden();
+  await expect(getButton(page, 'Reset')).toBeHidden();
 });
 
 for (const [offsetHours, expectedNotice] of [
@@ -54,7 +35,7 @@ for (const [offsetHours, expectedNotice] of [
   [-12, '12 h ago · Mon 11 Jan'],
   [0.75, '45 min from now · Mon 11 Jan'],
 ] as const) {
-  test(`says "${expectedNotice}" in the header`, async ({ page }) => {
+  test(`shows "${expectedNotice}" in the header`, async ({ page }) => {
     await openWithCities(page, [london]);
 
     await dragSlider(page, offsetHours);
@@ -63,7 +44,7 @@ for (const [offsetHours, expectedNotice] of [
   });
 }
 
-test('speaks the offset, the time and the cities in daytime', async ({ page }) => {
+test('exposes the offset, the time and the daytime count in aria-valuetext', async ({ page }) => {
   await openWithCities(page, [london, tokyo]);
 
   await dragSlider(page, -3);
@@ -76,7 +57,7 @@ test('speaks the offset, the time and the cities in daytime', async ({ page }) =
 
 test('updates rows outside the viewport after a drag', async ({ page }) => {
   await openApp(page, { scenario: 'full' });
-  const lastRow = getClockRow(page, LUANDA_ID);
+  const lastRow = getClockRow(page, CITY_IDS.luanda);
   await expect(lastRow).toHaveAccessibleName(/20:2\d/);
 
   await dragSlider(page, 3);
@@ -85,7 +66,7 @@ test('updates rows outside the viewport after a drag', async ({ page }) => {
   await expect(lastRow).not.toBeInViewport();
 });
 
-test('moves to a daytime for everyone on Best time', async ({ page }) => {
+test('shifts to daytime in every city on Best time', async ({ page }) => {
   await openWithCities(page, [london, paris], { now: EARLY_MORNING });
   await expect(page.getByTestId('daytime-range')).toHaveCount(1);
 
@@ -95,7 +76,7 @@ test('moves to a daytime for everyone on Best time', async ({ page }) => {
   await expect(page.getByText('Daytime for everyone')).toBeVisible();
 });
 
-test('counts the cities in daytime when no time suits all', async ({ page }) => {
+test('counts the cities in daytime when no offset is daytime in all', async ({ page }) => {
   await openWithCities(page, [london, tokyo]);
 
   await pressButton(page, 'Best time');
@@ -104,7 +85,7 @@ test('counts the cities in daytime when no time suits all', async ({ page }) => 
   await expect(page.getByTestId('daytime-range')).toHaveCount(0);
 });
 
-test('says so when the present is already the best time', async ({ page }) => {
+test('shows a toast when the current time is already the best time', async ({ page }) => {
   await openWithCities(page, [paris], { now: '2027-01-11T15:00:00Z' });
 
   await pressButton(page, 'Best time');
@@ -121,7 +102,7 @@ test('keeps a fixed instant while the clock advances, and shifts from it', async
 
   await expect(getClockRow(page, london)).toContainText('15:00');
   await expect(page.getByText('Set to Tue 19 Jan, 10:00')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Best time' })).toBeVisible();
+  await expect(getButton(page, 'Best time')).toBeVisible();
 });
 
 test('returns from a fixed instant on Reset, also without a saved city', async ({ page }) => {
@@ -136,7 +117,6 @@ test('returns from a fixed instant on Reset, also without a saved city', async (
 
 test('hides the slider when the last city is deleted', async ({ page }) => {
   await openWithCities(page, [london]);
-  await getClockRow(page, london).click({ trial: true });
 
   await swipeLeft(getClockRow(page, london));
 

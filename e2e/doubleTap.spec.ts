@@ -1,13 +1,24 @@
-import { getClockRow } from './support/clocks';
-import { getCenter, swipeLeft } from './support/gestures';
-import { CITY_IDS, expect, openApp, saveCities, test } from './support/preview';
+import { getSearchResult } from './support/citySearch';
+import { getClockRow, openWithCities } from './support/clocks';
+import { getAddButton, getButton } from './support/controls';
+import { getCenter, swipeLeft, waitUntilActionable } from './support/gestures';
+import { CITY_IDS, expect, test } from './support/preview';
+import { getStoredCities } from './support/userData';
 
-/** Freezes the timers, so that both taps fall within one double-tap interval on a slow machine. */
-async function doubleTap(locator) {
+/** `pauseAt` rejects an instant in the past, so the date is fixed until the clock has paused. */
+async function pauseClock(page) {
+  const now = await page.evaluate(() => Date.now());
+  await page.clock.setFixedTime(now);
+  await page.clock.pauseAt(now);
+  await page.clock.setSystemTime(now);
+}
+
+/** Pauses the timers, so that both taps fall within one double-tap interval on a slow machine. */
+async function pressTwice(locator) {
   const page = locator.page();
-  await locator.click({ trial: true });
+  await waitUntilActionable(locator);
   const { x, y } = await getCenter(locator);
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await pauseClock(page);
   await page.mouse.click(x, y);
   await page.clock.runFor(100);
   await page.mouse.click(x, y);
@@ -16,24 +27,21 @@ async function doubleTap(locator) {
 
 test.beforeEach(async ({ page }) => {
   await page.clock.install();
-  await openApp(page);
-  await saveCities(page, [CITY_IDS.tokyo]);
-  await getClockRow(page, CITY_IDS.tokyo).click({ trial: true });
+  await openWithCities(page, [CITY_IDS.tokyo]);
+  await waitUntilActionable(getClockRow(page, CITY_IDS.tokyo));
 });
 
 test('a double tap on "+" adds none of the suggested cities', async ({ page }) => {
-  await doubleTap(page.getByTestId('add-button'));
+  await pressTwice(getAddButton(page));
 
-  await page.getByTestId(`city-result-${CITY_IDS.london}`).click({ trial: true });
-  expect(
-    await page.evaluate(() => window.preview.runtime.stores.userData.getState().savedCities),
-  ).toHaveLength(1);
+  await waitUntilActionable(getSearchResult(page, CITY_IDS.london));
+  expect(await getStoredCities(page)).toHaveLength(1);
 });
 
 test('a double tap on Undo does not press the theme switch below it', async ({ page }) => {
   await swipeLeft(getClockRow(page, CITY_IDS.tokyo));
 
-  await doubleTap(page.getByRole('button', { name: 'Undo' }));
+  await pressTwice(getButton(page, 'Undo'));
 
   await expect(getClockRow(page, CITY_IDS.tokyo)).toBeVisible();
   await expect(page.getByRole('switch', { name: 'Dark theme' })).not.toBeChecked();

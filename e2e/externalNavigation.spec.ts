@@ -1,11 +1,11 @@
 import { buildReminder } from '../test/support/builders';
 import { getClockRow } from './support/clocks';
-import { expect, openApp, openTab, saveReminders, test } from './support/preview';
-import { getTextbox, openSavedReminder, pressButton } from './support/reminderEditor';
-
-function openAppUrl(page, url) {
-  return page.evaluate((value) => window.preview.services.deviceEnvironment.emitAppUrl(value), url);
-}
+import { getTextbox, pressButton } from './support/controls';
+import { openAppUrl } from './support/device';
+import { expect, openApp } from './support/preview';
+import { openSavedReminder } from './support/reminderEditor';
+import { openSettings } from './support/settings';
+import { saveReminders } from './support/userData';
 
 function pressNotification(page, reminderId) {
   return page.evaluate((id) => window.preview.services.scheduler.pressNotification(id), reminderId);
@@ -25,8 +25,7 @@ for (const actionTitle of ['New reminder', 'Add city']) {
 }
 
 test('a widget link opens Clocks from another screen', async ({ page }) => {
-  await openApp(page);
-  await openTab(page, 'Settings');
+  await openSettings(page);
   await pressButton(page, /^About/);
 
   await openAppUrl(page, 'noonward://clocks');
@@ -43,7 +42,7 @@ test('an unknown link leaves the screen unchanged', async ({ page }) => {
   await expect(getTextbox(page, 'Title')).toHaveValue('Standup');
 });
 
-test('the notification of a deleted reminder says so', async ({ page }) => {
+test('the notification of a deleted reminder shows a toast', async ({ page }) => {
   await openApp(page);
   await saveReminders(page, [buildReminder({ id: 'standup' })]);
   await page.evaluate(() => window.preview.runtime.actions.deleteReminder('standup'));

@@ -1,29 +1,13 @@
 import { buildReminder } from '../test/support/builders';
+import { getSearchInput, searchCities } from './support/citySearch';
 import { getClockRow } from './support/clocks';
-import {
-  advanceUntilVisible,
-  changeInBackground,
-  installFaults,
-  setFaults,
-} from './support/faults';
-import {
-  CITY_IDS,
-  expect,
-  getPendingNotifications,
-  openApp,
-  openTab,
-  saveReminders,
-  setDeviceTime,
-  test,
-} from './support/preview';
-import {
-  getReminderCard,
-  getStoredReminders,
-  getTextbox,
-  openNewReminder,
-  openSavedReminder,
-  pressButton,
-} from './support/reminderEditor';
+import { getAddButton, getTextbox, openTab, pressButton } from './support/controls';
+import { evaluateInBackground, getPendingNotifications, setDeviceTime } from './support/device';
+import { advanceUntilVisible, installFaults, setFaults } from './support/faults';
+import { CITY_IDS, DEMO, expect, openApp } from './support/preview';
+import { openNewReminder, openSavedReminder } from './support/reminderEditor';
+import { getReminderCard } from './support/reminders';
+import { getStoredReminders, saveReminders } from './support/userData';
 
 const OPEN_ERROR = 'Couldn’t open that.';
 
@@ -75,10 +59,10 @@ const FAILED_ACTIONS = [
 test.beforeEach(({ page }) => installFaults(page));
 
 for (const { faults, parameters, tabName, buttonNames, expectedMessage } of FAILED_ACTIONS) {
-  test(`says "${expectedMessage}" when ${Object.entries(faults)[0].join(' ')}`, async ({
+  test(`shows "${expectedMessage}" when ${Object.entries(faults)[0].join(' ')}`, async ({
     page,
   }) => {
-    await openApp(page, { scenario: 'demo', ...parameters });
+    await openApp(page, { ...DEMO, ...parameters });
     await getClockRow(page, CITY_IDS.tokyo).waitFor();
     if (tabName) await openTab(page, tabName);
     await setFaults(page, faults);
@@ -103,7 +87,7 @@ for (const fault of ['rejects', 'hangs'] as const) {
   });
 }
 
-test('asks before it repeats a calendar write that completed after its timeout', async ({
+test('requires confirmation to repeat a calendar write that completed after its timeout', async ({
   page,
 }) => {
   await openSavedReminder(page, buildReminder());
@@ -121,12 +105,12 @@ test('asks before it repeats a calendar write that completed after its timeout',
 });
 
 test('returns to the stored data with Retry after an unexpected error', async ({ page }) => {
-  await openApp(page, { scenario: 'demo' });
+  await openApp(page, DEMO);
   await openTab(page, 'Reminders');
   await setFaults(page, { 'idGenerator.generateUuid': 'throws' });
   // React logs the error that the boundary catches.
   await page.evaluate(() => (console.error = console.info));
-  await page.getByTestId('add-button').click();
+  await getAddButton(page).click();
   await expect(page.getByText('Something went wrong')).toBeVisible();
 
   await pressButton(page, 'Retry');
@@ -134,21 +118,31 @@ test('returns to the stored data with Retry after an unexpected error', async ({
   await expect(getClockRow(page, CITY_IDS.tokyo)).toBeVisible();
 });
 
-test('shows the permissions that were revoked in the background', async ({ page }) => {
-  await openApp(page, { scenario: 'demo' });
+test('shows a location permission that was revoked in the background', async ({ page }) => {
+  await openApp(page, DEMO);
 
-  await changeInBackground(page, () => {
-    window.preview.services.geolocator.permission = 'denied';
-    window.preview.services.scheduler.access.permission = 'denied';
-  });
+  await evaluateInBackground(
+    page,
+    () => (window.preview.services.geolocator.permission = 'denied'),
+  );
 
   await expect(getClockRow(page, 'location')).toContainText('Location off');
+});
+
+test('shows a notification permission that was revoked in the background', async ({ page }) => {
+  await openApp(page, DEMO);
+
+  await evaluateInBackground(
+    page,
+    () => (window.preview.services.scheduler.access.permission = 'denied'),
+  );
+
   await openTab(page, 'Reminders');
   await expect(page.getByRole('alert')).toContainText('Notifications are off');
 });
 
 test.describe('the device clock moves backwards', () => {
-  test('schedules a reminder again that had passed on the wrong clock', async ({ page }) => {
+  test('schedules a reminder again that had expired before the change', async ({ page }) => {
     await openApp(page, { now: '2028-01-11T19:20:00Z' });
     await saveReminders(page, [buildReminder({ repeat: 'once', onceDate: '2027-01-13' })]);
 
@@ -174,10 +168,8 @@ test.describe('the device clock moves backwards', () => {
 
 test('limits a pasted search query', async ({ page }) => {
   await openApp(page);
-  await page.getByTestId('add-button').click();
-
-  await page.getByTestId('city-search-input').fill('zzz '.repeat(25_000));
+  await searchCities(page, 'zzz '.repeat(25_000));
 
   await expect(page.getByText('No cities found')).toBeVisible();
-  await expect(page.getByTestId('city-search-input')).toHaveValue('zzz '.repeat(20));
+  await expect(getSearchInput(page)).toHaveValue('zzz '.repeat(20));
 });

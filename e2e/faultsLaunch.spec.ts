@@ -1,24 +1,19 @@
 import { SERVICE_TIMEOUT_MS } from '@Utils/withTimeout';
 
 import { getClockRow, getClockRows } from './support/clocks';
+import { openTab } from './support/controls';
+import { getPendingNotifications, getUploadedRecordCount } from './support/device';
 import {
   advanceUntilVisible,
   ASYNC_FAULTS,
   buildFaults,
+  clearFaultsAndRetry,
   installFaults,
-  repairAndRetry,
   setFaults,
 } from './support/faults';
-import {
-  CITY_IDS,
-  expect,
-  getPendingNotifications,
-  openApp,
-  openTab,
-  test,
-} from './support/preview';
+import { CITY_IDS, DEMO, expect, openApp, test } from './support/preview';
+import { getSyncStatus, openSettings } from './support/settings';
 
-const DEMO = { scenario: 'demo' };
 /** The location row and five saved cities. */
 const DEMO_ROW_COUNT = 6;
 
@@ -31,7 +26,7 @@ const SCHEDULER_METHODS = [
 const SYNC_METHODS = ['syncStore.getStatus', 'syncStore.pullRecords'];
 const OPTIONAL_METHODS = ['pushGateway.registerDevice', 'quickActionMenu.setActions'];
 
-/** Drops every timer as long as a service timeout, so that a hanging call never ends. */
+/** Drops every timer as long as a service timeout, so that a hanging call never times out. */
 function disableServiceTimeouts(page) {
   return page.addInitScript((timeoutMs) => {
     const { setTimeout } = window;
@@ -83,7 +78,7 @@ for (const fault of ASYNC_FAULTS) {
     const banner = page.getByText('Some reminders may not ring');
     await advanceUntilVisible(banner);
 
-    await repairAndRetry(page);
+    await clearFaultsAndRetry(page);
 
     await advanceUntilVisible(page.locator('body').filter({ hasNot: banner }));
     expect(await getPendingNotifications(page)).toHaveLength(24);
@@ -91,16 +86,13 @@ for (const fault of ASYNC_FAULTS) {
 
   test(`reports a sync store that ${fault}, and syncs when it recovers`, async ({ page }) => {
     await installFaults(page, buildFaults(SYNC_METHODS, fault));
-    await openApp(page, DEMO);
-    await openTab(page, 'Settings');
+    await openSettings(page, DEMO);
     await advanceUntilVisible(page.getByText('Couldn’t reach iCloud'));
 
     await setFaults(page, {});
 
-    await advanceUntilVisible(page.getByText('Synced', { exact: true }));
-    expect(await page.evaluate(() => window.preview.services.syncStore.account.payloads.size)).toBe(
-      9,
-    );
+    await advanceUntilVisible(getSyncStatus(page, 'Synced'));
+    expect(await getUploadedRecordCount(page)).toBe(9);
   });
 
   test(`reports a city database that ${fault}, and keeps the saved cities`, async ({ page }) => {
@@ -108,7 +100,7 @@ for (const fault of ASYNC_FAULTS) {
     await openApp(page, DEMO);
     await advanceUntilVisible(page.getByText('Can’t load your cities'));
 
-    await repairAndRetry(page);
+    await clearFaultsAndRetry(page);
 
     await advanceUntilVisible(getClockRow(page, CITY_IDS.tokyo));
     await expect(getClockRows(page)).toHaveCount(DEMO_ROW_COUNT);

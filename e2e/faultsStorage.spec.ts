@@ -1,33 +1,22 @@
 import { buildReminder } from '../test/support/builders';
-import { getClockRow } from './support/clocks';
+import { getClockRow, openWithCities } from './support/clocks';
+import { getTextbox, openTab, pressButton, selectOption } from './support/controls';
+import { getPendingNotifications } from './support/device';
 import {
   advanceUntilVisible,
   ASYNC_FAULTS,
+  clearFaultsAndRetry,
   installFaults,
-  repairAndRetry,
   setFaults,
 } from './support/faults';
-import {
-  CITY_IDS,
-  expect,
-  getPendingNotifications,
-  openApp,
-  openTab,
-  saveCities,
-  saveReminders,
-  test,
-} from './support/preview';
-import {
-  getReminderCard,
-  getStoredReminders,
-  getTextbox,
-  openNewReminder,
-  pressButton,
-  selectOption,
-} from './support/reminderEditor';
+import { CITY_IDS, expect, openApp } from './support/preview';
+import { openNewReminder } from './support/reminderEditor';
+import { getReminderCard, openReminders } from './support/reminders';
+import { openSettings } from './support/settings';
+import { getStoredReminders, saveReminders } from './support/userData';
 
 const DATABASE_KEY = 'default:userDatabase';
-const DAMAGED_FILE = btoa('This is not a database. '.repeat(200));
+const CORRUPT_FILE = btoa('This is not a database. '.repeat(200));
 const DATABASE_ERROR = 'Can’t open your data';
 const SAVE_ERROR = 'Couldn’t save that.';
 const FULL_DISK = { 'keyValueStorage.setString': 'throws' } as const;
@@ -44,8 +33,7 @@ test.beforeEach(({ page }) => installFaults(page));
 
 test.describe('an unreadable user database', () => {
   test.beforeEach(async ({ page }) => {
-    await openApp(page);
-    await saveCities(page, [CITY_IDS.tokyo]);
+    await openWithCities(page, [CITY_IDS.tokyo]);
   });
 
   for (const fault of ASYNC_FAULTS) {
@@ -55,20 +43,20 @@ test.describe('an unreadable user database', () => {
       await page.waitForFunction(() => window.preview);
       await advanceUntilVisible(page.getByText(DATABASE_ERROR));
 
-      await repairAndRetry(page);
+      await clearFaultsAndRetry(page);
 
       await advanceUntilVisible(getClockRow(page, CITY_IDS.tokyo));
     });
   }
 
-  test('reports a failed Retry and leaves the damaged file unchanged', async ({ page }) => {
-    await writeDatabaseFile(page, DAMAGED_FILE);
+  test('reports a failed Retry and leaves the corrupt file unchanged', async ({ page }) => {
+    await writeDatabaseFile(page, CORRUPT_FILE);
     await page.reload();
 
     await pressButton(page, 'Retry');
 
     await expect(page.getByText('That didn’t help.')).toBeVisible();
-    expect(await readDatabaseFile(page)).toBe(DAMAGED_FILE);
+    expect(await readDatabaseFile(page)).toBe(CORRUPT_FILE);
   });
 });
 
@@ -102,8 +90,7 @@ test('keeps the input when a write hangs, and saves on the next attempt', async 
 
 test.describe('a full disk', () => {
   test('still launches with the stored data and schedules it', async ({ page }) => {
-    await openApp(page);
-    await saveCities(page, [CITY_IDS.tokyo]);
+    await openWithCities(page, [CITY_IDS.tokyo]);
     await saveReminders(page, [buildReminder()]);
     await setFaults(page, FULL_DISK);
 
@@ -114,9 +101,7 @@ test.describe('a full disk', () => {
   });
 
   test('reports a pause that cannot be saved and keeps the reminder active', async ({ page }) => {
-    await openApp(page);
-    await saveReminders(page, [buildReminder()]);
-    await openTab(page, 'Reminders');
+    await openReminders(page, [buildReminder()]);
     await getReminderCard(page, 'Standup').waitFor();
     await setFaults(page, { 'userDatabase.executeTransaction': 'rejects' });
 
@@ -127,8 +112,7 @@ test.describe('a full disk', () => {
   });
 
   test('reports a setting that cannot be saved and keeps its value', async ({ page }) => {
-    await openApp(page);
-    await openTab(page, 'Settings');
+    await openSettings(page);
     await setFaults(page, FULL_DISK);
 
     await selectOption(page, 'Dark');

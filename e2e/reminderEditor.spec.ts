@@ -1,26 +1,30 @@
 import type { Page } from '@playwright/test';
 
+import { getSearchInput, getSearchResult } from './support/citySearch';
+import { getClockRow, openWithCities } from './support/clocks';
 import {
-  CITY_IDS,
-  expect,
-  getPendingNotifications,
-  openApp,
+  getButton,
+  getTextbox,
   pickDate,
   pickTime,
-  saveCities,
-  setDeviceTime,
-  test,
-} from './support/preview';
-import {
-  getPreview,
-  getReminderCard,
-  getStoredReminders,
-  getTextbox,
-  openNewReminder,
   pressButton,
   selectOption,
+} from './support/controls';
+import {
+  getCalendarEvents,
+  getPendingNotifications,
+  setDeviceTime,
+  updateDeviceSettings,
+} from './support/device';
+import { CITY_IDS, expect, openApp, test } from './support/preview';
+import {
+  getFirePreview,
+  openNewReminder,
+  openZoneSearch,
   selectZone,
 } from './support/reminderEditor';
+import { getReminderCard } from './support/reminders';
+import { getStoredReminders } from './support/userData';
 
 async function enterTokyoStandup(page: Page) {
   await getTextbox(page, 'Title').fill('Standup');
@@ -39,8 +43,8 @@ async function expectFirstNotification(page: Page, isoInstant: string) {
 test('lists and schedules a weekday reminder at 09:00 in Tokyo', async ({ page }) => {
   await openNewReminder(page);
   await enterTokyoStandup(page);
-  await expect(getPreview(page)).toContainText('Fires 09:00 in Tokyo = 19:00 your time');
-  await expect(getPreview(page)).toContainText('Tuesday there, Monday for you · in 4 h');
+  await expect(getFirePreview(page)).toContainText('Fires 09:00 in Tokyo = 19:00 your time');
+  await expect(getFirePreview(page)).toContainText('Tuesday there, Monday for you · in 4 h');
 
   await pressButton(page, 'Save');
 
@@ -56,12 +60,12 @@ test('previews Noon as 12:00 in London on both sides of a clock change', async (
   await selectOption(page, 'Moment');
   await selectOption(page, 'Noon, 12:00');
   await selectOption(page, 'Daily');
-  await expect(getPreview(page)).toContainText('Fires 12:00 in London = 08:00 your time');
+  await expect(getFirePreview(page)).toContainText('Fires 12:00 in London = 08:00 your time');
   await expect(page.getByText('From 28 March this is 07:00 your time')).toBeVisible();
 
   await setDeviceTime(page, '2027-03-28T10:00:00Z');
 
-  await expect(getPreview(page)).toContainText('Fires 12:00 in London = 07:00 your time');
+  await expect(getFirePreview(page)).toContainText('Fires 12:00 in London = 07:00 your time');
 });
 
 test('fires at 23:40 on the previous day for 30 minutes before 00:10', async ({ page }) => {
@@ -74,22 +78,22 @@ test('fires at 23:40 on the previous day for 30 minutes before 00:10', async ({ 
   await selectOption(page, /^30\smin$/);
   await pressButton(page, /^Event date,/);
   await pickDate(page, '20 January 2027');
-  await expect(getPreview(page)).toContainText('Fires 23:40 in London');
-  await expect(getPreview(page)).toContainText('Tuesday, 19 January');
+  await expect(getFirePreview(page)).toContainText('Fires 23:40 in London');
+  await expect(getFirePreview(page)).toContainText('Tuesday, 19 January');
 
   await pressButton(page, 'Save');
 
   await expectFirstNotification(page, '2027-01-19T23:40Z');
 });
 
-test('previews the true time when a clock change skips the selected one', async ({ page }) => {
+test('previews the resolved time when a clock change skips the selected one', async ({ page }) => {
   await openNewReminder(page, { now: '2027-03-13T19:20:00Z' });
 
   await pressButton(page, /^Time,/);
   await pickTime(page, '02:30');
 
-  await expect(getPreview(page)).toContainText('Fires 03:00 in New York');
-  await expect(getPreview(page)).toContainText('skip 02:30');
+  await expect(getFirePreview(page)).toContainText('Fires 03:00 in New York');
+  await expect(getFirePreview(page)).toContainText('skip 02:30');
 });
 
 test('saves and shows the settings banner when notifications are denied', async ({ page }) => {
@@ -103,7 +107,9 @@ test('saves and shows the settings banner when notifications are denied', async 
   await expect(getReminderCard(page, 'Standup')).toBeVisible();
 });
 
-test('keeps the reminder if the app ends during the permission prompt', async ({ page }) => {
+test('keeps the reminder if the app is terminated during the permission prompt', async ({
+  page,
+}) => {
   await openNewReminder(page, { notifications: 'unknown' });
   await getTextbox(page, 'Title').fill('Standup');
   const promptShown = page.evaluate(
@@ -124,7 +130,7 @@ test('creates one reminder for a double tap on Save', async ({ page }) => {
   await openNewReminder(page);
   await getTextbox(page, 'Title').fill('Standup');
 
-  await page.getByRole('button', { name: 'Save' }).evaluate((button: HTMLElement) => {
+  await getButton(page, 'Save').evaluate((button: HTMLElement) => {
     button.click();
     button.click();
   });
@@ -136,13 +142,12 @@ test('creates one reminder for a double tap on Save', async ({ page }) => {
 test('keeps the input while a zone is found by search', async ({ page }) => {
   await openNewReminder(page);
   await getTextbox(page, 'Title').fill('Call');
-  await pressButton(page, /^Time zone,/);
-  await pressButton(page, 'Search for a city');
-  await page.getByTestId('city-search-input').fill('bengaluru');
+  await openZoneSearch(page);
+  await getSearchInput(page).fill('bengaluru');
 
-  await page.getByTestId(`city-result-${CITY_IDS.bengaluru}`).click();
+  await getSearchResult(page, CITY_IDS.bengaluru).click();
 
-  await expect(getPreview(page)).toContainText('Fires 15:00 in Bengaluru = 04:30 your time');
+  await expect(getFirePreview(page)).toContainText('Fires 15:00 in Bengaluru = 04:30 your time');
   await expect(getTextbox(page, 'Title')).toHaveValue('Call');
 });
 
@@ -173,9 +178,7 @@ test('orders the day toggles from the first weekday of the device', async ({ pag
   await openNewReminder(page);
   await selectOption(page, 'Custom');
 
-  await page.evaluate(() =>
-    window.preview.services.deviceEnvironment.updateSettings({ firstWeekday: 7 }),
-  );
+  await updateDeviceSettings(page, { firstWeekday: 7 });
 
   await expect(page.getByRole('checkbox')).toHaveText(['Su', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa']);
 });
@@ -196,14 +199,13 @@ test('gives each day toggle a full touch target at width 320', async ({ page }) 
 });
 
 test('prefills the displayed time of a city', async ({ page }) => {
-  await openApp(page);
-  await saveCities(page, [CITY_IDS.tokyo]);
-  await page.getByTestId(`clock-row-${CITY_IDS.tokyo}`).click();
+  await openWithCities(page, [CITY_IDS.tokyo]);
+  await getClockRow(page, CITY_IDS.tokyo).click();
 
   await pressButton(page, 'Remind me at this time');
 
-  await expect(page.getByRole('button', { name: /^Time, 04:2\d in Tokyo/ })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Date, Tuesday, 12 January' })).toBeVisible();
+  await expect(getButton(page, /^Time, 04:2\d in Tokyo/)).toBeVisible();
+  await expect(getButton(page, 'Date, Tuesday, 12 January')).toBeVisible();
 });
 
 test('adds the unsaved values to the calendar', async ({ page }) => {
@@ -213,7 +215,7 @@ test('adds the unsaved values to the calendar', async ({ page }) => {
   await pressButton(page, 'Add to Calendar');
 
   await expect
-    .poll(() => page.evaluate(() => window.preview.services.calendarWriter.events))
+    .poll(() => getCalendarEvents(page))
     .toMatchObject([{ title: 'Standup', timeZone: 'Asia/Tokyo', repeatDays: [1, 2, 3, 4, 5] }]);
 });
 

@@ -1,30 +1,28 @@
 import type { Page } from '@playwright/test';
 
 import { buildReminder } from '../test/support/builders';
-import { expect, getPendingNotifications, pickDate, test } from './support/preview';
+import { getSearchInput } from './support/citySearch';
+import { getClockRow } from './support/clocks';
 import {
-  getReminderCard,
-  getStoredReminders,
+  disableToastDismissal,
   getTextbox,
-  openNewReminder,
-  openSavedReminder,
+  pickDate,
   pressButton,
   selectOption,
-} from './support/reminderEditor';
+} from './support/controls';
+import { getPendingNotifications, openAppUrl } from './support/device';
+import { expect } from './support/preview';
+import { openNewReminder, openSavedReminder, openZoneSearch } from './support/reminderEditor';
+import { getReminderCard } from './support/reminders';
+import { getStoredReminders } from './support/userData';
 
-function getDiscardQuestion(page: Page) {
+function getDiscardDialog(page: Page) {
   return page.getByRole('dialog', { name: 'Discard changes?' });
-}
-
-function openAppUrl(page: Page, url: string) {
-  return page.evaluate(
-    (appUrl) => window.preview.services.deviceEnvironment.emitAppUrl(appUrl),
-    url,
-  );
 }
 
 test('shows an edit in the list with a toast', async ({ page }) => {
   await openSavedReminder(page, buildReminder());
+  await disableToastDismissal(page);
   await getTextbox(page, 'Title').fill('Retro');
 
   await pressButton(page, 'Save');
@@ -57,11 +55,12 @@ test('reactivates a past reminder that moves into the future', async ({ page }) 
     .toMatchObject([{ fireInstant: Date.parse('2027-01-20T00:00Z') }]);
 });
 
-test('deletes an edited reminder without a question and restores it with Undo', async ({
+test('deletes an edited reminder without confirmation and restores it with Undo', async ({
   page,
 }) => {
   await openSavedReminder(page, buildReminder());
   await getTextbox(page, 'Title').fill('Retro');
+  await disableToastDismissal(page);
   await pressButton(page, 'Delete reminder');
   await expect(page.getByText('No reminders yet')).toBeVisible();
 
@@ -85,7 +84,7 @@ test('keeps the input of a reminder that a sync deletes', async ({ page }) => {
   await expect(getReminderCard(page, 'Retro')).toBeVisible();
 });
 
-test('closes without a question when every change was reverted', async ({ page }) => {
+test('closes without confirmation when every change was reverted', async ({ page }) => {
   await openSavedReminder(page, buildReminder());
   await selectOption(page, 'Once');
   await selectOption(page, 'Daily');
@@ -100,32 +99,33 @@ test('keeps unsaved input after "Keep editing"', async ({ page }) => {
   await getTextbox(page, 'Title').fill('Standup');
   await pressButton(page, 'Close');
 
-  await getDiscardQuestion(page).getByRole('button', { name: 'Keep editing' }).click();
+  await pressButton(getDiscardDialog(page), 'Keep editing');
 
   await expect(getTextbox(page, 'Title')).toHaveValue('Standup');
 });
 
-test('drops unsaved input after "Discard"', async ({ page }) => {
+test('discards unsaved input after "Discard"', async ({ page }) => {
   await openSavedReminder(page, buildReminder());
   await getTextbox(page, 'Title').fill('Retro');
   await pressButton(page, 'Close');
 
-  await getDiscardQuestion(page).getByRole('button', { name: 'Discard' }).click();
+  await pressButton(getDiscardDialog(page), 'Discard');
 
   await expect(getReminderCard(page, 'Standup')).toBeVisible();
 });
 
-test('asks before a widget link closes an editor below City search', async ({ page }) => {
+test('requires confirmation before a widget link closes an editor below City search', async ({
+  page,
+}) => {
   await openNewReminder(page);
   await getTextbox(page, 'Title').fill('Standup');
-  await pressButton(page, /^Time zone,/);
-  await pressButton(page, 'Search for a city');
-  await page.getByTestId('city-search-input').waitFor();
+  await openZoneSearch(page);
+  await getSearchInput(page).waitFor();
 
   await openAppUrl(page, 'noonward://clocks');
-  await getDiscardQuestion(page).getByRole('button', { name: 'Discard' }).click();
+  await pressButton(getDiscardDialog(page), 'Discard');
 
-  await expect(page.getByTestId('clock-row-location')).toBeVisible();
+  await expect(getClockRow(page, 'location')).toBeVisible();
 });
 
 test('returns to unsaved input after a second editor saves', async ({ page }) => {

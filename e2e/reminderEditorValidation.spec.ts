@@ -1,13 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { expect, pickTime, setDeviceTime, test } from './support/preview';
-import {
-  getStoredReminders,
-  getTextbox,
-  openNewReminder,
-  pressButton,
-  selectOption,
-} from './support/reminderEditor';
+import { getTextbox, getToast, pickTime, pressButton, selectOption } from './support/controls';
+import { getCalendarEvents, setDeviceTime } from './support/device';
+import { installFaults, setFaults } from './support/faults';
+import { expect, type PreviewParameters, test } from './support/preview';
+import { openNewReminder } from './support/reminderEditor';
+import { getStoredReminders } from './support/userData';
 
 const TITLE_ERROR = 'Give the reminder a title.';
 const DATE_ERROR = 'Pick a date and time at least a minute from now.';
@@ -16,7 +14,7 @@ function getAlert(page: Page, message: string) {
   return page.getByRole('alert').filter({ hasText: message });
 }
 
-async function openTitledReminder(page: Page, parameters: Record<string, string> = {}) {
+async function openTitledReminder(page: Page, parameters: PreviewParameters = {}) {
   await openNewReminder(page, parameters);
   await getTextbox(page, 'Title').fill('Standup');
 }
@@ -49,7 +47,7 @@ test('requires a day for a custom repeat until one is picked', async ({ page }) 
   await expect(getAlert(page, 'Pick at least one day.')).toBeHidden();
 });
 
-test('rejects a time that came within a minute while the editor was open', async ({ page }) => {
+test('rejects a time that is less than a minute ahead at submission', async ({ page }) => {
   await openTitledReminder(page);
   await setDeviceTime(page, '2027-01-11T19:59:10Z');
 
@@ -133,22 +131,16 @@ test('validates the form before it adds a calendar event', async ({ page }) => {
   await pressButton(page, 'Add to Calendar');
 
   await expect(getAlert(page, TITLE_ERROR)).toBeInViewport();
-  expect(await page.evaluate(() => window.preview.services.calendarWriter.events)).toEqual([]);
+  expect(await getCalendarEvents(page)).toEqual([]);
 });
 
 test('keeps the input after a failed save and saves on the next attempt', async ({ page }) => {
+  await installFaults(page);
   await openTitledReminder(page);
-  const restoreStorage = await page.evaluateHandle(() => {
-    const { keyValueStorage } = window.preview.services;
-    const { setString } = keyValueStorage;
-    keyValueStorage.setString = () => {
-      throw new Error('setString failed: storage is full');
-    };
-    return () => void (keyValueStorage.setString = setString);
-  });
+  await setFaults(page, { 'keyValueStorage.setString': 'throws' });
   await pressButton(page, 'Save');
-  await expect(page.getByRole('status').filter({ hasText: 'Couldn’t save that.' })).toBeVisible();
-  await restoreStorage.evaluate((restore) => restore());
+  await expect(getToast(page, 'Couldn’t save that.')).toBeVisible();
+  await setFaults(page, {});
 
   await pressButton(page, 'Save');
 

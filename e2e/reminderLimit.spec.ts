@@ -1,5 +1,7 @@
 import { buildReminder } from '../test/support/builders';
-import { expect, openApp, openTab, saveReminders, test } from './support/preview';
+import { openTab } from './support/controls';
+import { expect, openApp } from './support/preview';
+import { saveReminders } from './support/userData';
 
 test('a banner reports more active reminders than notification slots', async ({ page }) => {
   await openApp(page, { scenario: 'full' });

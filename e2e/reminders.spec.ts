@@ -1,29 +1,22 @@
 import { buildReminder } from '../test/support/builders';
-import { swipeLeft } from './support/gestures';
+import { disableToastDismissal, openTab, pressButton } from './support/controls';
 import {
-  expect,
+  freezeDeviceTime,
+  getOpenedUrls,
   getPendingNotifications,
-  openApp,
-  openTab,
-  saveReminders,
+  revokeExactAlarmAccess,
   setDeviceTime,
-  test,
-} from './support/preview';
-
-async function openReminders(page, reminders, parameters = {}) {
-  await openApp(page, parameters);
-  await saveReminders(page, reminders);
-  await openTab(page, 'Reminders');
-}
-
-function getCard(page, title = 'Standup') {
-  return page.getByRole('button', { name: new RegExp(`^${title},`) });
-}
+} from './support/device';
+import { swipeLeft } from './support/gestures';
+import { configureLaunch, expect, openApp } from './support/preview';
+import { getReminderCard, openReminders } from './support/reminders';
 
 test('a card shows the next time in both zones, the repeat and the countdown', async ({ page }) => {
   await openReminders(page, [buildReminder({ repeat: 'weekdays' })]);
 
-  await expect(getCard(page)).toHaveAccessibleName(
+  await freezeDeviceTime(page, '2027-01-11T19:20:00Z');
+
+  await expect(getReminderCard(page, 'Standup')).toHaveAccessibleName(
     'Standup, Tokyo 09:00 Tue, Your time 19:00 Mon, Weekdays, in 4 h 40 min',
   );
 });
@@ -49,7 +42,7 @@ test('a one-time reminder moves to Past when its time has passed', async ({ page
 test('a swipe deletes a reminder', async ({ page }) => {
   await openReminders(page, [buildReminder()]);
 
-  await swipeLeft(getCard(page));
+  await swipeLeft(getReminderCard(page, 'Standup'));
 
   await expect(page.getByText('No reminders yet')).toBeVisible();
   await expect.poll(() => getPendingNotifications(page)).toEqual([]);
@@ -57,15 +50,16 @@ test('a swipe deletes a reminder', async ({ page }) => {
 
 test('Undo restores a deleted reminder and its notifications', async ({ page }) => {
   await openReminders(page, [buildReminder()]);
-  await swipeLeft(getCard(page));
+  await disableToastDismissal(page);
+  await swipeLeft(getReminderCard(page, 'Standup'));
 
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await pressButton(page, 'Undo');
 
-  await expect(getCard(page)).toBeInViewport();
+  await expect(getReminderCard(page, 'Standup')).toBeInViewport();
   await expect.poll(() => getPendingNotifications(page)).toHaveLength(8);
 });
 
-test('a card announces a coming change of the user’s time', async ({ page }) => {
+test('a card shows an upcoming change of the user’s time', async ({ page }) => {
   const reminder = buildReminder({
     timeZone: 'America/New_York',
     time: '08:00',
@@ -81,29 +75,23 @@ test('a card announces a coming change of the user’s time', async ({ page }) =
 test('the banner for denied notifications opens the system settings', async ({ page }) => {
   await openReminders(page, [], { notifications: 'denied' });
 
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await pressButton(page, 'Settings');
 
-  expect(await page.evaluate(() => window.preview.services.deviceEnvironment.openedUrls)).toEqual([
-    'app-settings:',
-  ]);
+  await expect.poll(() => getOpenedUrls(page)).toEqual(['app-settings:']);
 });
 
-test('a reminder that arrived before the permission prompt is scheduled from its banner', async ({
+test('a reminder saved before the permission prompt is scheduled from its banner', async ({
   page,
 }) => {
   await openReminders(page, [buildReminder()], { notifications: 'unknown' });
 
-  await page.getByRole('button', { name: 'Allow' }).click();
+  await pressButton(page, 'Allow');
 
   await expect.poll(() => getPendingNotifications(page)).toHaveLength(8);
 });
 
 test('a banner reports missing exact-alarm access', async ({ page }) => {
-  await page.addInitScript(() => {
-    window.configureServices = ({ scheduler }) => {
-      scheduler.access = { permission: 'granted', hasExactAlarmAccess: false };
-    };
-  });
+  await configureLaunch(page, revokeExactAlarmAccess);
 
   await openReminders(page, [buildReminder()]);
 
@@ -115,6 +103,6 @@ test('the list mounts only the cards near the viewport', async ({ page }) => {
 
   await openTab(page, 'Reminders');
 
-  await expect(getCard(page, 'Check-in .*').first()).toBeVisible();
-  expect(await getCard(page, 'Check-in .*').count()).toBeLessThan(30);
+  await expect(getReminderCard(page, 'Check-in .*').first()).toBeVisible();
+  expect(await getReminderCard(page, 'Check-in .*').count()).toBeLessThan(30);
 });

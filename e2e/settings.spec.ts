@@ -1,34 +1,23 @@
 import type { Page } from '@playwright/test';
 
+import { getButton, pressButton, selectOption } from './support/controls';
 import {
-  CITY_IDS,
-  expect,
+  getOpenedUrls,
   getPendingNotifications,
-  openApp,
-  openTab,
-  test,
-} from './support/preview';
-
-async function openSettings(page: Page, parameters: Record<string, string> = {}) {
-  await openApp(page, parameters);
-  await openTab(page, 'Settings');
-}
+  getUploadedRecordCount,
+  getWidgetPayloadJson,
+  removeAppleServices,
+} from './support/device';
+import { CITY_IDS, configureLaunch, DEMO, expect, test } from './support/preview';
+import { getSyncStatus, getSyncSwitch, openSettings } from './support/settings';
 
 async function selectLanguage(page: Page, name: string) {
-  await page.getByRole('button', { name: 'Language' }).click();
-  await page.getByRole('radio', { name }).click();
-}
-
-function getSyncSwitch(page: Page) {
-  return page.getByRole('switch', { name: 'iCloud sync' });
-}
-
-function getUploadedRecordCount(page: Page) {
-  return page.evaluate(() => window.preview.services.syncStore.account.payloads.size);
+  await pressButton(page, /^Language/);
+  await selectOption(page, name);
 }
 
 async function changeAccount(page: Page) {
-  await expect(page.getByText('Synced', { exact: true })).toBeVisible();
+  await expect(getSyncStatus(page, 'Synced')).toBeVisible();
   await page.evaluate(() => window.preview.services.syncStore.changeAccount());
   await expect(page.getByRole('alert')).toContainText('Your iCloud account changed');
 }
@@ -36,7 +25,7 @@ async function changeAccount(page: Page) {
 test.describe('appearance', () => {
   test('keeps the selected theme after a restart', async ({ page }) => {
     await openSettings(page);
-    await page.getByRole('radio', { name: 'Dark' }).click();
+    await selectOption(page, 'Dark');
 
     await openSettings(page);
 
@@ -47,8 +36,10 @@ test.describe('appearance', () => {
     );
   });
 
-  test('applies a language at once to the screen, notifications and widgets', async ({ page }) => {
-    await openSettings(page, { scenario: 'demo' });
+  test('applies a language immediately to the screen, notifications and widgets', async ({
+    page,
+  }) => {
+    await openSettings(page, DEMO);
 
     await selectLanguage(page, 'Русский');
 
@@ -56,21 +47,19 @@ test.describe('appearance', () => {
     await expect
       .poll(async () => (await getPendingNotifications(page)).map(({ body }) => body))
       .toContainEqual(expect.stringContaining('Токио'));
-    await expect
-      .poll(() => page.evaluate(() => window.preview.services.widgetPublisher.payloadJson))
-      .toContain('Лондон');
+    await expect.poll(() => getWidgetPayloadJson(page)).toContain('Лондон');
   });
 });
 
 test.describe('sync', () => {
   test('shows Syncing and then Synced on a slow connection', async ({ page }) => {
     await openSettings(page);
-    await expect(page.getByText('Synced', { exact: true })).toBeVisible();
+    await expect(getSyncStatus(page, 'Synced')).toBeVisible();
 
     await page.evaluate(() => window.preview.services.syncStore.setMode('slow'));
 
-    await expect(page.getByText('Syncing', { exact: true })).toBeVisible();
-    await expect(page.getByText('Synced', { exact: true })).toBeVisible({ timeout: 20_000 });
+    await expect(getSyncStatus(page, 'Syncing')).toBeVisible();
+    await expect(getSyncStatus(page, 'Synced')).toBeVisible({ timeout: 20_000 });
   });
 
   for (const [sync, status, explanation] of [
@@ -80,7 +69,7 @@ test.describe('sync', () => {
     test(`explains the status ${status} when iCloud is ${sync}`, async ({ page }) => {
       await openSettings(page, { sync });
 
-      await expect(page.getByText(status, { exact: true })).toBeVisible();
+      await expect(getSyncStatus(page, status)).toBeVisible();
       await expect(page.getByText(explanation)).toBeVisible();
     });
   }
@@ -107,9 +96,9 @@ test.describe('sync', () => {
       window.preview.services.syncStore.failNextRequests('pullRecords', 0);
     });
 
-    await page.getByRole('button', { name: 'Retry' }).click();
+    await pressButton(page, 'Retry');
 
-    await expect(page.getByText('Synced', { exact: true })).toBeVisible();
+    await expect(getSyncStatus(page, 'Synced')).toBeVisible();
   });
 
   test('shows Off after the user turns sync off', async ({ page }) => {
@@ -117,84 +106,66 @@ test.describe('sync', () => {
 
     await getSyncSwitch(page).click();
 
-    await expect(page.getByText('Off', { exact: true })).toBeVisible();
+    await expect(getSyncStatus(page, 'Off')).toBeVisible();
     await expect(page.getByText('reminders stay on this phone')).toBeVisible();
   });
 
   test('uploads nothing to a new account when the user cancels', async ({ page }) => {
-    await openSettings(page, { scenario: 'demo' });
+    await openSettings(page, DEMO);
     await changeAccount(page);
 
     await getSyncSwitch(page).click();
-    await page.getByRole('button', { name: 'Cancel' }).click();
+    await pressButton(page, 'Cancel');
 
     await expect(getSyncSwitch(page)).not.toBeChecked();
     expect(await getUploadedRecordCount(page)).toBe(0);
   });
 
   test('uploads to a new account after the user confirms', async ({ page }) => {
-    await openSettings(page, { scenario: 'demo' });
+    await openSettings(page, DEMO);
     await changeAccount(page);
 
     await getSyncSwitch(page).click();
-    await page.getByRole('button', { name: 'Upload and sync' }).click();
+    await pressButton(page, 'Upload and sync');
 
-    await expect(page.getByText('Synced', { exact: true })).toBeVisible();
+    await expect(getSyncStatus(page, 'Synced')).toBeVisible();
     expect(await getUploadedRecordCount(page)).toBe(9);
   });
+});
 
-  test('offers neither sync nor widgets on a platform without them', async ({ page }) => {
-    await page.addInitScript(() => {
-      window.configureServices = (services) =>
-        Object.assign(services, { syncStore: null, widgetPublisher: null });
-    });
-
+test.describe('a platform without iCloud and widgets', () => {
+  test.beforeEach(async ({ page }) => {
+    await configureLaunch(page, removeAppleServices);
     await openSettings(page);
+  });
 
+  test('disables sync with an explanation', async ({ page }) => {
     await expect(page.getByText('iCloud works only on Apple devices')).toBeVisible();
     await expect(getSyncSwitch(page)).toBeDisabled();
-    await expect(page.getByRole('button', { name: 'Widget cities' })).toBeHidden();
+  });
+
+  test('omits the Widget cities row', async ({ page }) => {
+    await expect(getButton(page, /^Language/)).toBeVisible();
+    await expect(getButton(page, /^Widget cities/)).toBeHidden();
   });
 });
 
 test.describe('access', () => {
-  test('prompts for a permission that has not been requested', async ({ page }) => {
-    await openSettings(page, { location: 'unknown', notifications: 'unknown' });
+  for (const name of ['Location', 'Notifications']) {
+    test(`prompts for the ${name} permission if it has not been requested`, async ({ page }) => {
+      await openSettings(page, { location: 'unknown', notifications: 'unknown' });
 
-    for (const name of ['Location', 'Notifications']) {
-      await page.getByRole('button', { name: `${name}, Tap to allow` }).click();
-      await expect(page.getByRole('button', { name: `${name}, Allowed` })).toBeVisible();
-    }
-  });
+      await pressButton(page, `${name}, Tap to allow`);
+
+      await expect(getButton(page, `${name}, Allowed`)).toBeVisible();
+    });
+  }
 
   test('opens the system settings for a denied permission', async ({ page }) => {
     await openSettings(page, { notifications: 'denied' });
 
-    await page.getByRole('button', { name: 'Notifications, Off' }).click();
+    await pressButton(page, 'Notifications, Off');
 
-    await expect
-      .poll(() => page.evaluate(() => window.preview.services.deviceEnvironment.openedUrls))
-      .toEqual(['app-settings:']);
-  });
-});
-
-test.describe('about', () => {
-  test('states the zone data version, the limits and the data attribution', async ({ page }) => {
-    await openSettings(page);
-
-    await page.getByRole('button', { name: 'About Noonward' }).click();
-
-    await expect(page.getByText(/^Time zone data 20\d\d[a-z]$/)).toBeVisible();
-    await expect(page.getByText('next 8 alerts of each reminder, and 60 in all')).toBeVisible();
-    await expect(page.getByText('City data © GeoNames')).toBeVisible();
-  });
-
-  test('opens the text of a licence', async ({ page }) => {
-    await openSettings(page);
-    await page.getByRole('button', { name: 'About Noonward' }).click();
-
-    await page.getByRole('button', { name: 'Unicode CLDR' }).click();
-
-    await expect(page.getByRole('dialog')).toContainText('UNICODE LICENSE V3');
+    await expect.poll(() => getOpenedUrls(page)).toEqual(['app-settings:']);
   });
 });

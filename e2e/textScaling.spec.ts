@@ -26,8 +26,9 @@ for (const state of SCREEN_STATES) {
     for (const variant of VARIANTS) {
       await applyVariant(page, state, variant);
       const label = `${variant.language} ×${variant.fontScale} ${variant.viewport.width} pt`;
-      for (const problem of await page.evaluate(findTextLayoutProblems))
+      for (const problem of await page.evaluate(findTextLayoutProblems)) {
         problems.push(`${label} ${problem}`);
+      }
     }
 
     expect(problems).toEqual([]);

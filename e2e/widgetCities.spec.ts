@@ -1,20 +1,22 @@
 import type { Page } from '@playwright/test';
 
-import { dragTouch, getCenter } from './support/gestures';
-import { CITY_IDS, expect, openApp, openTab, saveCities, test } from './support/preview';
+import { getSearchInput, getSearchResult } from './support/citySearch';
+import { getButton, pressButton } from './support/controls';
+import { getWidgetPayloadJson } from './support/device';
+import { dragRowAbove } from './support/gestures';
+import { CITY_IDS, DEMO, expect, type PreviewParameters, test } from './support/preview';
+import { openSettings } from './support/settings';
+import { saveCities } from './support/userData';
 
-const LONG_PRESS_DURATION_MS = 700;
-
-async function openWidgetCities(page: Page, parameters: Record<string, string> = {}) {
-  await openApp(page, parameters);
-  await openTab(page, 'Settings');
-  await page.getByRole('button', { name: 'Widget cities' }).click();
+async function openWidgetCities(page: Page, parameters: PreviewParameters = {}) {
+  await openSettings(page, parameters);
+  await pressButton(page, /^Widget cities/);
 }
 
 function expectPublishedCities(page: Page, expectedNames: string[]) {
   return expect
     .poll(async () => {
-      const json = await page.evaluate(() => window.preview.services.widgetPublisher.payloadJson);
+      const json = await getWidgetPayloadJson(page);
       return JSON.parse(json).mediumCities.map(({ name }) => name);
     })
     .toEqual(expectedNames);
@@ -24,45 +26,47 @@ function getCityRow(page: Page, cityId: number) {
   return page.getByTestId(`widget-city-${cityId}`);
 }
 
-async function dragSydneyToTop(page: Page) {
-  await getCityRow(page, CITY_IDS.sydney).hover();
-  const start = await getCenter(getCityRow(page, CITY_IDS.sydney));
-  const end = await getCenter(getCityRow(page, CITY_IDS.london));
-  await dragTouch(page, start, { x: end.x, y: end.y - 20 }, LONG_PRESS_DURATION_MS);
+function dragSydneyToTop(page: Page) {
+  return dragRowAbove(getCityRow(page, CITY_IDS.sydney), getCityRow(page, CITY_IDS.london));
 }
 
-test('previews the first four saved cities and refuses a fifth', async ({ page }) => {
-  await openWidgetCities(page, { scenario: 'demo' });
+test('previews the first four saved cities', async ({ page }) => {
+  await openWidgetCities(page, DEMO);
 
   await expect(page.getByRole('img', { name: 'medium widget' })).toHaveAccessibleName(
     /London 19:2\d, Bengaluru 00:5\d, Sydney 06:2\d, Tokyo 04:2\d$/,
   );
+});
+
+test('disables a fifth city', async ({ page }) => {
+  await openWidgetCities(page, DEMO);
+
   await expect(page.getByText('The widget is full')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Add São Paulo' })).toBeDisabled();
+  await expect(getButton(page, 'Add São Paulo to the widget')).toBeDisabled();
 });
 
 test('publishes a replaced city to the widgets', async ({ page }) => {
-  await openWidgetCities(page, { scenario: 'demo' });
+  await openWidgetCities(page, DEMO);
 
-  await page.getByRole('button', { name: 'Remove London' }).click();
-  await page.getByRole('button', { name: 'Add São Paulo' }).click();
+  await pressButton(page, 'Remove London from the widget');
+  await pressButton(page, 'Add São Paulo to the widget');
 
   await expectPublishedCities(page, ['Bengaluru', 'Sydney', 'Tokyo', 'São Paulo']);
   await expect(page.getByRole('img', { name: 'small widget: Bengaluru' })).toBeVisible();
 });
 
 test('keeps a dragged order after a restart', async ({ page }) => {
-  await openWidgetCities(page, { scenario: 'demo' });
+  await openWidgetCities(page, DEMO);
 
   await dragSydneyToTop(page);
   await expectPublishedCities(page, ['Sydney', 'London', 'Bengaluru', 'Tokyo']);
-  await openWidgetCities(page, { scenario: 'demo' });
+  await openWidgetCities(page, DEMO);
 
   await expect(page.getByRole('img', { name: 'small widget: Sydney' })).toBeVisible();
 });
 
 test('restores the order when a move cannot be saved', async ({ page }) => {
-  await openWidgetCities(page, { scenario: 'demo' });
+  await openWidgetCities(page, DEMO);
   await page.evaluate(() => {
     window.preview.runtime.actions.setWidgetCityIds = () => Promise.reject(new Error('Disk full'));
   });
@@ -76,21 +80,21 @@ test('restores the order when a move cannot be saved', async ({ page }) => {
     .toBeGreaterThan(0);
 });
 
-test('offers no removal of the only city', async ({ page }) => {
+test('omits Remove for the only city', async ({ page }) => {
   await openWidgetCities(page);
 
   await saveCities(page, [CITY_IDS.tokyo]);
 
   await expect(getCityRow(page, CITY_IDS.tokyo)).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Remove Tokyo' })).toBeHidden();
+  await expect(getButton(page, 'Remove Tokyo from the widget')).toBeHidden();
 });
 
 test('adds the first city from the empty state', async ({ page }) => {
   await openWidgetCities(page);
 
-  await page.getByRole('button', { name: 'Add city' }).click();
-  await page.getByTestId('city-search-input').fill('tok');
-  await page.getByTestId(`city-result-${CITY_IDS.tokyo}`).click();
+  await pressButton(page, 'Add city');
+  await getSearchInput(page).fill('tok');
+  await getSearchResult(page, CITY_IDS.tokyo).click();
 
   await expect(page.getByRole('img', { name: 'small widget: Tokyo' })).toBeVisible();
 });

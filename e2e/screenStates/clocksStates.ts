@@ -1,10 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { CITY_IDS, saveCities } from '../support/preview';
-import { DEMO, pressButton, type ScreenState } from './screenState';
+import { getClockRow } from '../support/clocks';
+import { pressButton } from '../support/controls';
+import { CITY_IDS, DEMO } from '../support/preview';
+import { saveCities } from '../support/userData';
+import type { ScreenState } from './screenState';
 
 function openCitySheet(page: Page) {
-  return page.getByTestId(`clock-row-${CITY_IDS.london}`).click();
+  return getClockRow(page, CITY_IDS.london).click();
 }
 
 export const CLOCKS_STATES: ScreenState[] = [
@@ -29,14 +32,8 @@ export const CLOCKS_STATES: ScreenState[] = [
     async openState(page) {
       await openCitySheet(page);
       await pressButton(page, 'Go to a time');
-      await page
-        .getByRole('dialog', { name: 'Date in' })
-        .getByRole('button', { name: 'Done' })
-        .click();
-      await page
-        .getByRole('dialog', { name: 'Time in' })
-        .getByRole('button', { name: 'Done' })
-        .click();
+      await pressButton(page.getByRole('dialog', { name: 'Date in' }), 'Done');
+      await pressButton(page.getByRole('dialog', { name: 'Time in' }), 'Done');
     },
   },
   { name: 'city-sheet', parameters: DEMO, openState: openCitySheet },

@@ -1,59 +1,66 @@
 import type { Page } from '@playwright/test';
 
 import { buildReminder } from '../../test/support/builders';
-import { CITY_IDS, openTab, saveReminders } from '../support/preview';
-import { DEMO, pressButton, type ScreenState } from './screenState';
+import {
+  type AccessibleName,
+  getAddButton,
+  getButton,
+  getTextbox,
+  openTab,
+  pressButton,
+  selectOption,
+} from '../support/controls';
+import { getCalendarEvents, revokeExactAlarmAccess } from '../support/device';
+import { CITY_IDS, DEMO, expect } from '../support/preview';
+import { selectZone } from '../support/reminderEditor';
+import { getReminderCard } from '../support/reminders';
+import { saveReminders } from '../support/userData';
+import type { ScreenState } from './screenState';
 
 /** The week in which the United States changes its clocks and Europe does not. */
 const CLOCK_CHANGE_WEEK = '2027-03-08T15:00:00Z';
 
-function selectOption(page: Page, name: string) {
-  return page.getByRole('radio', { name, exact: true }).click();
-}
-
-function openReminders(page: Page) {
+function openRemindersTab(page: Page) {
   return openTab(page, 'Reminders');
 }
 
-async function openEditor(page: Page, ...buttonNames: (string | RegExp)[]) {
-  await openReminders(page);
-  await page.getByTestId('add-button').click();
-  await page.getByRole('textbox', { name: 'Title' }).fill('Team call');
+async function openEditor(page: Page, ...buttonNames: AccessibleName[]) {
+  await openRemindersTab(page);
+  await getAddButton(page).click();
+  await getTextbox(page, 'Title').fill('Team call');
   for (const name of buttonNames) await pressButton(page, name);
 }
 
 export const REMINDER_STATES: ScreenState[] = [
-  { name: 'reminders', parameters: DEMO, openState: openReminders },
+  { name: 'reminders', parameters: DEMO, openState: openRemindersTab },
   {
     name: 'reminders-empty-denied',
     parameters: { notifications: 'denied' },
-    openState: openReminders,
+    openState: openRemindersTab,
   },
   {
     name: 'reminders-clock-change-and-past',
     parameters: { now: CLOCK_CHANGE_WEEK, hourCycle: '12' },
-    configureServices: ({ scheduler }) => {
-      scheduler.access = { permission: 'granted', hasExactAlarmAccess: false };
-    },
+    configureServices: revokeExactAlarmAccess,
     async openState(page) {
-      const visaCall = {
+      const pastReminder = {
         id: 'past',
         title: 'Call the consulate about the visa',
         onceDate: '2027-03-01',
       };
       await saveReminders(page, [
         buildReminder({ cityId: CITY_IDS.tokyo, repeat: 'weekdays' }),
-        buildReminder({ ...visaCall, cityId: CITY_IDS.tokyo, repeat: 'once' }),
+        buildReminder({ ...pastReminder, cityId: CITY_IDS.tokyo, repeat: 'once' }),
       ]);
-      await openReminders(page);
+      await openRemindersTab(page);
     },
   },
   {
     name: 'confirmation',
     parameters: DEMO,
     async openState(page) {
-      await openEditor(page, /^Time zone/);
-      await page.getByRole('radio', { name: 'Tokyo' }).click();
+      await openEditor(page);
+      await selectZone(page, 'Tokyo');
       await pressButton(page, 'Save');
       await page.getByRole('timer').waitFor();
     },
@@ -63,8 +70,8 @@ export const REMINDER_STATES: ScreenState[] = [
     name: 'editor-existing',
     parameters: { ...DEMO, now: CLOCK_CHANGE_WEEK, hourCycle: '12' },
     async openState(page) {
-      await openReminders(page);
-      await pressButton(page, /^Design review,/);
+      await openRemindersTab(page);
+      await getReminderCard(page, 'Design review').click();
     },
   },
   {
@@ -78,9 +85,9 @@ export const REMINDER_STATES: ScreenState[] = [
     name: 'editor-errors',
     async openState(page) {
       await openEditor(page);
-      await page.getByRole('textbox', { name: 'Title' }).clear();
+      await getTextbox(page, 'Title').clear();
       await selectOption(page, 'Before event');
-      await page.getByRole('textbox', { name: 'Minutes before' }).fill('0');
+      await getTextbox(page, 'Minutes before').fill('0');
       await selectOption(page, 'Custom');
       await pressButton(page, 'Save');
     },
@@ -101,7 +108,11 @@ export const REMINDER_STATES: ScreenState[] = [
   {
     name: 'editor-calendar-duplicate',
     async openState(page) {
-      await openEditor(page, 'Add to Calendar', 'Added to your calendar', 'Add to Calendar');
+      await openEditor(page, 'Add to Calendar');
+      await expect.poll(() => getCalendarEvents(page)).toHaveLength(1);
+      await expect(getButton(page, 'Add to Calendar')).not.toHaveAttribute('aria-busy', 'true');
+      await page.evaluate(() => window.preview.runtime.stores.overlay.getState().hideToast());
+      await pressButton(page, 'Add to Calendar');
       await page.getByRole('dialog').waitFor();
     },
   },

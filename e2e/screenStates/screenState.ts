@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { buildPreviewPath } from '../support/preview';
+import { updateDeviceSettings } from '../support/device';
+import { buildPreviewPath, configureLaunch, type PreviewParameters } from '../support/preview';
 
 export interface ScreenState {
   name: string;
   /** Preview parameters besides the defaults. */
-  parameters?: Record<string, string>;
+  parameters?: PreviewParameters;
   /** Runs in the page before the app starts. */
   configureServices?: NonNullable<Window['configureServices']>;
   /** Navigates from the launch screen to the state, in English. */
@@ -21,17 +22,9 @@ export interface DisplayVariant {
   colorScheme?: 'light' | 'dark';
 }
 
-export const DEMO = { scenario: 'demo' };
-
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).last().click();
-}
-
 export async function openScreenState(page: Page, state: ScreenState) {
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  if (state.configureServices) {
-    await page.addInitScript(`window.configureServices = ${state.configureServices}`);
-  }
+  if (state.configureServices) await configureLaunch(page, state.configureServices);
   await page.goto(buildPreviewPath(state.parameters));
   await page.getByRole('heading').first().waitFor({ timeout: 60_000 });
   await state.openState?.(page);
@@ -40,10 +33,8 @@ export async function openScreenState(page: Page, state: ScreenState) {
 /** Changes the device settings of the running app and waits until its layout is stable. */
 export async function applyVariant(page: Page, state: ScreenState, variant: DisplayVariant) {
   await page.setViewportSize(variant.viewport);
-  await page.evaluate(({ language, fontScale, colorScheme = 'light' }) => {
-    const settings = { languageCodes: [language], fontScale, colorScheme };
-    window.preview.services.deviceEnvironment.updateSettings(settings);
-  }, variant);
+  const { language, fontScale, colorScheme = 'light' } = variant;
+  await updateDeviceSettings(page, { languageCodes: [language], fontScale, colorScheme });
   await state.refreshState?.(page);
   await page.evaluate(waitUntilLayoutIsStable);
 }

@@ -1,11 +1,6 @@
-import type { Page } from '@playwright/test';
-
-import { DEMO, type ScreenState } from './screenState';
-
-async function searchCities(page: Page, query: string) {
-  await page.getByTestId('add-button').click();
-  await page.getByTestId('city-search-input').fill(query);
-}
+import { searchCities } from '../support/citySearch';
+import { DEMO } from '../support/preview';
+import type { ScreenState } from './screenState';
 
 export const SEARCH_STATES: ScreenState[] = [
   { name: 'search-suggestions', openState: (page) => searchCities(page, '') },

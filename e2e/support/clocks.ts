@@ -1,9 +1,22 @@
 import type { Page } from '@playwright/test';
 
+import { pickDate, pickTime, pressButton } from './controls';
 import { dragTouch, getCenter } from './gestures';
+import { openApp, type PreviewParameters } from './preview';
+import { saveCities } from './userData';
 
 /** The system slider of the preview keeps half of its 20 px thumb free at each end. */
 const SLIDER_INSET = 10;
+
+/** Launches the app and saves `cityIds`. */
+export async function openWithCities(
+  page: Page,
+  cityIds: number[],
+  parameters: PreviewParameters = {},
+) {
+  await openApp(page, parameters);
+  await saveCities(page, cityIds);
+}
 
 export function getClockRow(page: Page, cityId: number | 'location') {
   return page.getByTestId(`clock-row-${cityId}`);
@@ -31,4 +44,11 @@ export function getDisplayedCityIds(page: Page) {
         .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
         .map((row) => Number(row.dataset.testid.replace('clock-row-', ''))),
     );
+}
+
+/** Completes "Go to a time" in the open City sheet. */
+export async function goToTime(page: Page, date: string, time: string) {
+  await pressButton(page, 'Go to a time');
+  await pickDate(page, date);
+  await pickTime(page, time);
 }

@@ -1,14 +1,16 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { pressButton } from './controls';
+
 export const ASYNC_FAULTS = ['rejects', 'hangs', 'resolves to nothing'] as const;
 
-export type Fault = (typeof ASYNC_FAULTS)[number] | 'throws';
+type Fault = (typeof ASYNC_FAULTS)[number] | 'throws';
 
 /**
  * Faults by method path, such as "scheduler.getAccess" or "openUserDatabase". The methods of an
  * opened database have the prefix "userDatabase" or "cityDatabase".
  */
-export type FaultsByMethod = Record<string, Fault>;
+type FaultsByMethod = Record<string, Fault>;
 
 /** Shorter than any toast, so that no message appears and disappears between two checks. */
 const CLOCK_STEP_MS = 2000;
@@ -43,29 +45,33 @@ export async function installFaults(page: Page, faults: FaultsByMethod = {}) {
     }
 
     window.configureServices = (services) => {
-      const openers = interceptMethods({ ...services }, '');
+      const databaseFactories = interceptMethods({ ...services }, '');
       for (const [name, service] of Object.entries(services)) {
         if (typeof service === 'object') services[name] = interceptMethods(service, `${name}.`);
       }
       services.openUserDatabase = () =>
-        openers.openUserDatabase().then((db) => db && interceptMethods(db, 'userDatabase.'));
+        databaseFactories
+          .openUserDatabase()
+          .then((db) => db && interceptMethods(db, 'userDatabase.'));
       services.openCityDatabase = () =>
-        openers.openCityDatabase().then((db) => db && interceptMethods(db, 'cityDatabase.'));
+        databaseFactories
+          .openCityDatabase()
+          .then((db) => db && interceptMethods(db, 'cityDatabase.'));
     };
   }, faults);
 }
 
-/** Replaces the active faults. They outlast a restart; an empty object repairs every service. */
+/** Replaces the active faults. They persist across a restart; an empty object clears them. */
 export function setFaults(page: Page, faults: FaultsByMethod) {
   return page.evaluate((json) => (sessionStorage.faults = json), JSON.stringify(faults));
 }
 
-/** Repairs every service at the moment of the press, so that no automatic retry can precede it. */
-export async function repairAndRetry(page: Page) {
+/** Clears the faults in the click event of Retry, so that no automatic retry can precede it. */
+export async function clearFaultsAndRetry(page: Page) {
   await page.evaluate(() =>
     addEventListener('click', () => (sessionStorage.faults = '{}'), { capture: true, once: true }),
   );
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await pressButton(page, 'Retry');
 }
 
 /** Advances the clock past service timeouts until `locator` is visible. */
@@ -76,13 +82,4 @@ export function advanceUntilVisible(locator: Locator) {
     return false;
   }
   return expect.poll(advanceClock, { intervals: [50], timeout: 30_000 }).toBe(true);
-}
-
-/** Applies `change` to the stand-ins while the app is in the background, then returns to the app. */
-export async function changeInBackground(page: Page, change: () => void) {
-  const setForeground = (isForeground: boolean) =>
-    window.preview.services.deviceEnvironment.updateSettings({ isForeground });
-  await page.evaluate(setForeground, false);
-  await page.evaluate(change);
-  await page.evaluate(setForeground, true);
 }

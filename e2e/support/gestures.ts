@@ -7,6 +7,9 @@ interface Point {
 
 const MOVE_STEP_COUNT = 16;
 const FRAME_DURATION_MS = 16;
+const LONG_PRESS_DURATION_MS = 900;
+/** The distance above the centre of a row at which a dragged row takes its index. */
+const DROP_OFFSET = 25;
 
 export async function getCenter(locator: Locator): Promise<Point> {
   const { x, y, width, height } = await locator.boundingBox();
@@ -32,6 +35,24 @@ export async function dragTouch(page: Page, start: Point, end: Point, holdDurati
 }
 
 export async function swipeLeft(locator: Locator) {
+  await waitUntilActionable(locator);
   const { x, y } = await getCenter(locator);
   await dragTouch(locator.page(), { x: x + 80, y }, { x: x - 150, y });
+}
+
+/** Waits until `locator` is visible, stable and not covered, which raw touch events do not check. */
+export function waitUntilActionable(locator: Locator) {
+  return locator.click({ trial: true });
+}
+
+/** Long-presses `row` of a sortable list and drops it above `targetRow`. */
+export async function dragRowAbove(row: Locator, targetRow: Locator) {
+  await waitUntilActionable(row);
+  const { x, y } = await getCenter(targetRow);
+  await dragTouch(
+    row.page(),
+    await getCenter(row),
+    { x, y: y - DROP_OFFSET },
+    LONG_PRESS_DURATION_MS,
+  );
 }

@@ -1,4 +1,3 @@
-import type { Reminder } from '@Domain/reminder';
 import { expect, type Page, test as baseTest } from '@playwright/test';
 
 export { expect };
@@ -6,12 +5,19 @@ export { expect };
 export const CITY_IDS = {
   bengaluru: 1277333,
   london: 2643743,
+  luanda: 2240449,
   newYork: 5128581,
   paris: 2988507,
   saoPaulo: 3448439,
   sydney: 2147714,
   tokyo: 1850147,
+  utc: 1,
 };
+
+export type PreviewParameters = Record<string, string>;
+
+/** Five saved cities and three reminders. */
+export const DEMO = { scenario: 'demo' };
 
 /** Monday 14:20 in New York. */
 const DEFAULT_PARAMETERS = {
@@ -42,53 +48,13 @@ export function buildPreviewPath(parameters: Record<string, string> = {}) {
   return `/?${new URLSearchParams({ ...DEFAULT_PARAMETERS, ...parameters })}`;
 }
 
+/** Call before `openApp`. `configureServices` runs in the page before the app starts. */
+export function configureLaunch(page: Page, configureServices: Window['configureServices']) {
+  return page.addInitScript(`window.configureServices = ${configureServices}`);
+}
+
 /** Launches the app. A second call on the same page is a restart that keeps the stored data. */
 export async function openApp(page: Page, parameters: Record<string, string> = {}) {
   await page.goto(buildPreviewPath(parameters));
   await page.getByTestId('add-button').waitFor({ timeout: 60_000 });
-}
-
-/** Saves cities without the search screen, for tests whose subject is something else. */
-export function saveCities(page: Page, cityIds: number[]) {
-  return page.evaluate(async (ids) => {
-    for (const cityId of ids) await window.preview.runtime.actions.addCity(cityId);
-  }, cityIds);
-}
-
-export function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name }).click();
-}
-
-export function setDeviceTime(page: Page, isoInstant: string) {
-  return page.evaluate(
-    (instant) => window.preview.services.deviceEnvironment.setNow(instant),
-    Date.parse(isoInstant),
-  );
-}
-
-export function getPendingNotifications(page: Page) {
-  return page.evaluate(() => window.preview.services.scheduler.listNotifications());
-}
-
-/** Completes the open time picker with a 24-hour "HH:mm" value. */
-export async function pickTime(page: Page, time: string) {
-  const [hour, minute] = time.split(':');
-  await page.getByRole('textbox', { name: 'Hour' }).fill(hour);
-  await page.getByRole('textbox', { name: 'Minute', exact: true }).fill(minute);
-  await page.getByRole('dialog').getByRole('button', { name: 'Done' }).click();
-}
-
-/** Completes the open date picker with a day of the displayed month, such as "19 January 2027". */
-export async function pickDate(page: Page, date: string) {
-  await page.getByRole('radio', { name: `, ${date}` }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Done' }).click();
-}
-
-/** Saves reminders without the editor, for tests whose subject is something else. */
-export function saveReminders(page: Page, reminders: Reminder[]) {
-  return page.evaluate(async (records) => {
-    for (const reminder of records) {
-      await window.preview.runtime.actions.saveReminder(reminder.id, reminder, reminder.state);
-    }
-  }, reminders);
 }

@@ -95,11 +95,13 @@ export function findTextLayoutProblems(): string[] {
 
   words.forEach((word, index) => {
     if (isClipped(word)) problems.push(`clipped: "${word.text}"`);
-    if (!word.isUrl && word.rects.at(-1)?.top > word.rects[0]?.bottom)
+    if (!word.isUrl && word.rects.at(-1)?.top > word.rects[0]?.bottom) {
       problems.push(`broken word: "${word.text}"`);
+    }
     for (const otherWord of words.slice(index + 1)) {
-      if (isOverlapping(word, otherWord))
+      if (isOverlapping(word, otherWord)) {
         problems.push(`overlap: "${word.text}", "${otherWord.text}"`);
+      }
     }
   });
   return [...new Set(problems)];
