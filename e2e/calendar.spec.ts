@@ -10,7 +10,7 @@ import {
   pressButton,
 } from './support/controls';
 import { getCalendarEvents } from './support/device';
-import { expect } from './support/preview';
+import { expect, test } from './support/preview';
 import { openNewReminder, openSavedReminder } from './support/reminderEditor';
 
 async function openEditor(page, parameters = {}) {

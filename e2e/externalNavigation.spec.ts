@@ -1,8 +1,8 @@
 import { buildReminder } from '../test/support/builders';
 import { getClockRow } from './support/clocks';
-import { getTextbox, pressButton } from './support/controls';
+import { getAddButton, getTextbox, pressButton } from './support/controls';
 import { openAppUrl } from './support/device';
-import { expect, openApp } from './support/preview';
+import { expect, openApp, test } from './support/preview';
 import { openSavedReminder } from './support/reminderEditor';
 import { openSettings } from './support/settings';
 import { saveReminders } from './support/userData';
@@ -59,4 +59,16 @@ test('the notification of the open reminder keeps its unsaved input', async ({ p
   await pressNotification(page, 'standup');
 
   await expect(getTextbox(page, 'Title')).toHaveValue('Retro');
+});
+
+test('a notification hides the Add sheet of the tab bar', async ({ page }) => {
+  await openSettings(page);
+  await saveReminders(page, [buildReminder({ id: 'standup' })]);
+  await getAddButton(page).click();
+  await page.getByRole('dialog').waitFor();
+
+  await pressNotification(page, 'standup');
+
+  await expect(page.getByRole('heading', { name: 'Edit reminder' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

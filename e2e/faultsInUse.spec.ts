@@ -4,7 +4,7 @@ import { getClockRow } from './support/clocks';
 import { getAddButton, getTextbox, openTab, pressButton } from './support/controls';
 import { evaluateInBackground, getPendingNotifications, setDeviceTime } from './support/device';
 import { advanceUntilVisible, installFaults, setFaults } from './support/faults';
-import { CITY_IDS, DEMO, expect, openApp } from './support/preview';
+import { CITY_IDS, DEMO, expect, openApp, test } from './support/preview';
 import { openNewReminder, openSavedReminder } from './support/reminderEditor';
 import { getReminderCard } from './support/reminders';
 import { getStoredReminders, saveReminders } from './support/userData';

@@ -9,7 +9,7 @@ import {
   installFaults,
   setFaults,
 } from './support/faults';
-import { CITY_IDS, expect, openApp } from './support/preview';
+import { CITY_IDS, expect, openApp, test } from './support/preview';
 import { openNewReminder } from './support/reminderEditor';
 import { getReminderCard, openReminders } from './support/reminders';
 import { openSettings } from './support/settings';

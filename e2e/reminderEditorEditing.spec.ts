@@ -11,7 +11,7 @@ import {
   selectOption,
 } from './support/controls';
 import { getPendingNotifications, openAppUrl } from './support/device';
-import { expect } from './support/preview';
+import { expect, test } from './support/preview';
 import { openNewReminder, openSavedReminder, openZoneSearch } from './support/reminderEditor';
 import { getReminderCard } from './support/reminders';
 import { getStoredReminders } from './support/userData';

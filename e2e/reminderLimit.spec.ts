@@ -1,6 +1,6 @@
 import { buildReminder } from '../test/support/builders';
 import { openTab } from './support/controls';
-import { expect, openApp } from './support/preview';
+import { expect, openApp, test } from './support/preview';
 import { saveReminders } from './support/userData';
 
 test('a banner reports more active reminders than notification slots', async ({ page }) => {

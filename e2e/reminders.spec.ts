@@ -8,7 +8,7 @@ import {
   setDeviceTime,
 } from './support/device';
 import { swipeLeft } from './support/gestures';
-import { configureLaunch, expect, openApp } from './support/preview';
+import { configureLaunch, expect, openApp, test } from './support/preview';
 import { getReminderCard, openReminders } from './support/reminders';
 
 test('a card shows the next time in both zones, the repeat and the countdown', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { buildReminder } from '../test/support/builders';
 import { getButton, getToast, pressButton, selectOption } from './support/controls';
 import { getPendingNotifications } from './support/device';
-import { expect } from './support/preview';
+import { expect, test } from './support/preview';
 import { openSavedReminder } from './support/reminderEditor';
 
 test.beforeEach(async ({ page }) => {
