@@ -22,7 +22,7 @@ export const calendar = defineMessages({
     added: 'Добавлено в календарь',
     denied: 'Нет доступа к календарю. Нажмите «Отправить файл».',
     noWritableCalendar: 'Нет подходящего календаря. Нажмите «Отправить файл».',
-    addFailed: 'Не удалось добавить событие. Повторите или нажмите «Отправить файл».',
+    addFailed: 'Не удалось добавить событие. Повторите попытку или нажмите «Отправить файл».',
     shareFailed: 'Не удалось отправить файл события. Попробуйте ещё раз.',
     duplicate: {
       title: 'Добавить ещё раз?',
@@ -41,7 +41,7 @@ export const calendar = defineMessages({
     shareFailed: 'No se pudo compartir el archivo del evento. Vuelve a intentarlo.',
     duplicate: {
       title: '¿Añadirlo otra vez?',
-      message: 'Ya añadiste este aviso a tu calendario. Si sigue ahí, aparecerá dos veces.',
+      message: 'Ya has añadido este aviso a tu calendario. Si sigue ahí, aparecerá dos veces.',
       confirm: 'Añadir de nuevo',
     },
   },
@@ -50,14 +50,14 @@ export const calendar = defineMessages({
     share: 'Partager le fichier',
     added: 'Ajouté à votre calendrier',
     denied:
-      'L’accès au calendrier est désactivé. Utilisez plutôt «\u00a0Partager le fichier\u00a0».',
+      'L’accès au calendrier est désactivé. Utilisez plutôt «\u00A0Partager le fichier\u00A0».',
     noWritableCalendar:
-      'Aucun calendrier modifiable. Utilisez plutôt «\u00a0Partager le fichier\u00a0».',
+      'Aucun calendrier modifiable. Utilisez plutôt «\u00A0Partager le fichier\u00A0».',
     addFailed:
-      'Impossible d’ajouter l’événement. Réessayez ou utilisez «\u00a0Partager le fichier\u00a0».',
+      'Impossible d’ajouter l’événement. Réessayez ou utilisez «\u00A0Partager le fichier\u00A0».',
     shareFailed: 'Impossible de partager le fichier. Veuillez réessayer.',
     duplicate: {
-      title: 'L’ajouter à nouveau\u00a0?',
+      title: 'L’ajouter à nouveau\u00A0?',
       message:
         'Vous avez déjà ajouté ce rappel à votre calendrier. S’il y est encore, il apparaîtra deux fois.',
       confirm: 'Ajouter à nouveau',

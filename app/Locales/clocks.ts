@@ -51,7 +51,7 @@ export const clocks = defineMessages({
       moveUp: 'Переместить выше',
       moveDown: 'Переместить ниже',
       moved: '{{city}}: позиция {{position}} из {{total}}',
-      removed: 'Удалено: {{city}}',
+      removed: 'Город удалён: {{city}}',
     },
     location: {
       off: 'Геопозиция выключена',
@@ -67,11 +67,11 @@ export const clocks = defineMessages({
       bestTime: 'Лучшее время',
       alreadyBest: 'Это и есть лучшее время. {{summary}}.',
       daytimeForAll: 'У всех день',
-      daytimeCount: 'Где день: {{daytimeCount}} из {{cityCount}}',
+      daytimeCount: 'День у {{daytimeCount}} из {{cityCount}}',
     },
     empty: {
-      title: 'Который час у ваших?',
-      message: 'Добавьте города близких и коллег, чтобы сразу видеть, день у них или ночь.',
+      title: 'Который час у близких?',
+      message: 'Добавьте города родных, друзей и коллег, чтобы сразу видеть, день у них или ночь.',
     },
     citiesFailed: { title: 'Не удаётся загрузить города', message: 'Ваш список сохранён.' },
     unknownZone: {
@@ -86,13 +86,13 @@ export const clocks = defineMessages({
       fixed: 'Hora fijada: {{date}}, {{time}}',
     },
     row: {
-      ahead: '{{duration}} más que tu hora',
-      behind: '{{duration}} menos que tu hora',
+      ahead: '{{duration}} por delante de ti',
+      behind: '{{duration}} por detrás de ti',
       hint: 'Abre los detalles',
       moveUp: 'Subir',
       moveDown: 'Bajar',
       moved: '{{city}}: posición {{position}} de {{total}}',
-      removed: 'Se ha eliminado {{city}}',
+      removed: 'Se ha quitado {{city}}',
     },
     location: {
       off: 'Ubicación desactivada',
@@ -103,7 +103,7 @@ export const clocks = defineMessages({
       label: 'Desplazar la hora',
       now: 'Ahora',
       setTime: 'Hora fijada',
-      value: '{{offset}}, {{time}} en tu hora, {{summary}}',
+      value: '{{offset}}, {{time}} para ti, {{summary}}',
       reset: 'Restablecer',
       bestTime: 'Mejor hora',
       alreadyBest: 'Esta ya es la mejor hora. {{summary}}.',
@@ -117,14 +117,14 @@ export const clocks = defineMessages({
     citiesFailed: { title: 'No se pueden cargar tus ciudades', message: 'Siguen guardadas.' },
     unknownZone: {
       title: 'Zona horaria no reconocida',
-      message: 'Por ahora se usa {{zone}}. Tu hora puede fallar tras un cambio de hora.',
+      message: 'Por ahora se usa {{zone}}. Tu hora podría ser incorrecta tras un cambio de hora.',
     },
   },
   fr: {
     header: {
       ahead: 'Dans {{duration}} · {{date}}',
       behind: 'Il y a {{duration}} · {{date}}',
-      fixed: 'Heure fixée : {{date}}, {{time}}',
+      fixed: 'Heure fixée\u00A0: {{date}}, {{time}}',
     },
     row: {
       ahead: '{{duration}} de plus que chez vous',
@@ -132,8 +132,8 @@ export const clocks = defineMessages({
       hint: 'Ouvre les détails',
       moveUp: 'Monter',
       moveDown: 'Descendre',
-      moved: '{{city}} : position {{position}} sur {{total}}',
-      removed: 'Ville supprimée : {{city}}',
+      moved: '{{city}}\u00A0: position {{position}} sur {{total}}',
+      removed: 'Ville retirée\u00A0: {{city}}',
     },
     location: {
       off: 'Position désactivée',
@@ -149,10 +149,10 @@ export const clocks = defineMessages({
       bestTime: 'Heure idéale',
       alreadyBest: 'C’est déjà l’heure idéale. {{summary}}.',
       daytimeForAll: 'En journée pour tous',
-      daytimeCount: 'En journée : {{daytimeCount}} sur {{cityCount}}',
+      daytimeCount: 'En journée\u00A0: {{daytimeCount}} sur {{cityCount}}',
     },
     empty: {
-      title: 'Quelle heure est-il chez eux ?',
+      title: 'Quelle heure est-il chez eux\u00A0?',
       message: 'Ajoutez les villes de vos proches et suivez leur journée d’un coup d’œil.',
     },
     citiesFailed: {
@@ -162,7 +162,7 @@ export const clocks = defineMessages({
     unknownZone: {
       title: 'Fuseau horaire non reconnu',
       message:
-        '{{zone}} est utilisé pour l’instant. Votre heure peut être fausse après un changement d’heure.',
+        'Le fuseau {{zone}} est utilisé pour l’instant. Votre heure peut être décalée après un changement d’heure.',
     },
   },
 });

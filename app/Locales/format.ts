@@ -73,7 +73,7 @@ export const format = defineMessages({
     days_one: '{{count}} jour',
     days_other: '{{count}} jours',
     countdown: 'dans {{duration}}',
-    phases: { dawn: 'Aube', day: 'Jour', dusk: 'Soir', night: 'Nuit' },
+    phases: { dawn: 'Aube', day: 'Jour', dusk: 'Crépuscule', night: 'Nuit' },
     datePatterns: {
       full: 'dddd Do MMMM',
       fullWithYear: 'dddd Do MMMM YYYY',

@@ -96,11 +96,11 @@ export const reminders = defineMessages({
         action: 'Повторить',
       },
       overLimit: {
-        title: 'Запланированы ближайшие {{limit}}',
+        title: 'Запланированы только ближайшие {{limit}}',
         message: 'Регулярно открывайте Noonward, чтобы сработали и остальные напоминания.',
       },
       invalidRecords: {
-        title: 'Часть записей не читается',
+        title: 'Часть записей не удаётся прочитать',
         message: 'Они остаются на телефоне. Возможно, поможет обновление Noonward.',
       },
     },
@@ -136,7 +136,7 @@ export const reminders = defineMessages({
     },
     leadTime: '{{duration}} antes',
     timeSensitive: 'Urgente',
-    userTimeChange: 'Desde el {{date}}, tu hora será {{time}}',
+    userTimeChange: 'A partir del {{date}}: {{time}} en tu hora local',
     deleted: 'Aviso «{{title}}» eliminado',
     empty: {
       title: 'Aún no hay avisos',
@@ -155,20 +155,20 @@ export const reminders = defineMessages({
       },
       inexactAlarms: {
         title: 'Los avisos pueden retrasarse',
-        message: 'Permite las alarmas para que suenen puntuales.',
+        message: 'Permite las alarmas para que los avisos suenen a su hora.',
         action: 'Permitir',
       },
       scheduleFailed: {
         title: 'Algunos avisos podrían no sonar',
-        message: 'Están guardados, pero el teléfono no los aceptó.',
+        message: 'Están guardados, pero el teléfono no los ha aceptado.',
         action: 'Reintentar',
       },
       overLimit: {
-        title: 'Solo se programan los {{limit}} próximos',
+        title: 'Solo se programan los próximos {{limit}}',
         message: 'Abre Noonward a menudo para que también suenen los avisos posteriores.',
       },
       invalidRecords: {
-        title: 'Hay elementos ilegibles',
+        title: 'No se pueden leer algunos elementos',
         message: 'Siguen en este teléfono. Actualizar Noonward podría recuperarlos.',
       },
     },
@@ -201,7 +201,7 @@ export const reminders = defineMessages({
     empty: {
       title: 'Aucun rappel',
       message:
-        'Choisissez une heure dans n’importe quelle ville. Il sonnera au bon moment, où que vous soyez.',
+        'Choisissez une heure dans n’importe quelle ville. Le rappel sonnera au bon moment, où que vous soyez.',
     },
     banners: {
       denied: {

@@ -35,7 +35,7 @@ export const search = defineMessages({
     resultCount_many: '{{count}} результатов',
     resultCount_other: '{{count}} результата',
     limitReached: {
-      title: 'В списке максимум городов: {{limit}}',
+      title: 'В списке уже {{limit}} городов\u00A0— это максимум',
       message: 'Удалите город на вкладке «Часы», чтобы добавить новый.',
     },
     noResults: {
@@ -46,7 +46,7 @@ export const search = defineMessages({
     databaseError: {
       title: 'Поиск недоступен',
       message:
-        'Не удалось открыть список городов. Проверьте свободное место на телефоне и повторите.',
+        'Не удалось открыть список городов. Проверьте свободное место на телефоне и повторите попытку.',
     },
   },
   es: {
@@ -60,7 +60,7 @@ export const search = defineMessages({
     resultCount_other: '{{count}} resultados',
     limitReached: {
       title: 'Ya tienes {{limit}} ciudades, el máximo',
-      message: 'Elimina una ciudad de Relojes para añadir otra.',
+      message: 'Quita una ciudad de Relojes para añadir otra.',
     },
     noResults: {
       title: 'Sin resultados',
@@ -84,7 +84,7 @@ export const search = defineMessages({
     resultCount_other: '{{count}} résultats',
     limitReached: {
       title: 'Vous avez {{limit}} villes, le maximum',
-      message: 'Supprimez une ville dans Horloges pour en ajouter une autre.',
+      message: 'Retirez une ville de l’onglet Horloges pour en ajouter une autre.',
     },
     noResults: {
       title: 'Aucune ville trouvée',

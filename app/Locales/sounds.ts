@@ -20,7 +20,7 @@ export const sounds = defineMessages({
     title: 'Звук',
     play: 'Прослушать: {{name}}',
     stop: 'Остановить: {{name}}',
-    defaultHint: 'Звук телефона. Здесь не играет.',
+    defaultHint: 'Звук телефона. Здесь его не прослушать.',
     playFailed: 'Не удалось воспроизвести звук. Попробуйте ещё раз.',
     names: {
       default: 'Стандартный',
@@ -35,7 +35,7 @@ export const sounds = defineMessages({
     title: 'Sonido',
     play: 'Reproducir {{name}}',
     stop: 'Detener {{name}}',
-    defaultHint: 'No se puede escuchar aquí.',
+    defaultHint: 'El sonido del teléfono. No se puede escuchar aquí.',
     playFailed: 'No se pudo reproducir el sonido. Vuelve a intentarlo.',
     names: {
       default: 'Del sistema',
@@ -50,7 +50,7 @@ export const sounds = defineMessages({
     title: 'Son',
     play: 'Écouter {{name}}',
     stop: 'Arrêter {{name}}',
-    defaultHint: 'Pas d’aperçu pour ce son.',
+    defaultHint: 'Le son du téléphone. Pas d’aperçu.',
     playFailed: 'Impossible de lire ce son. Veuillez réessayer.',
     names: {
       default: 'Son du système',

@@ -57,7 +57,7 @@ export const syncStatus = defineMessages({
       off: 'Выключено',
     },
     notes: {
-      offline: 'Изменения сохранены на телефоне и отправятся, когда появится сеть.',
+      offline: 'Изменения сохранены на телефоне и будут отправлены, когда появится сеть.',
       off: 'Изменения городов и напоминаний остаются на этом телефоне.',
       unsupportedPlatform:
         'iCloud работает только на устройствах Apple. Города и напоминания хранятся на этом телефоне.',
@@ -160,7 +160,7 @@ export const syncStatus = defineMessages({
       quotaExceeded: {
         title: 'L’espace de Noonward dans iCloud est plein',
         message:
-          'Tout reste enregistré sur ce téléphone. Supprimez les rappels inutiles ; leur espace se libère après 30 jours.',
+          'Tout reste enregistré sur ce téléphone. Supprimez les rappels inutiles\u00A0; leur espace se libère après 30 jours.',
       },
       requestFailed: {
         title: 'iCloud ne répond pas',
@@ -173,7 +173,7 @@ export const syncStatus = defineMessages({
       },
     },
     confirm: {
-      title: 'Synchroniser avec le nouveau compte ?',
+      title: 'Synchroniser avec le nouveau compte\u00A0?',
       message:
         'Les villes et les rappels de ce téléphone seront envoyés au compte iCloud actuel et fusionnés avec son contenu.',
       action: 'Envoyer et synchroniser',

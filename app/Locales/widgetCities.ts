@@ -28,7 +28,7 @@ export const widgetCities = defineMessages({
     howTo: {
       title: 'Как добавить',
       message:
-        'Удерживайте экран «Домой», нажмите «Изменить» или + и найдите Noonward среди виджетов.',
+        'Коснитесь экрана «Домой» и удерживайте, затем нажмите «Изменить» или + и найдите Noonward среди виджетов.',
     },
     selected: 'В виджете · {{selectedCount}} из {{maxCount}}',
     orderNote: 'Удерживайте город, чтобы переместить его. Малый виджет показывает первый.',
@@ -37,7 +37,7 @@ export const widgetCities = defineMessages({
     add: 'Добавить в виджет: {{city}}',
     remove: 'Убрать из виджета: {{city}}',
     empty: {
-      title: 'Городов пока нет',
+      title: 'Пока нет городов',
       message: 'Добавьте город, и его время появится на экране «Домой».',
     },
   },
@@ -63,15 +63,16 @@ export const widgetCities = defineMessages({
   },
   fr: {
     title: 'Villes du widget',
-    mediumPreview: 'Aperçu du widget moyen : {{cities}}',
-    smallPreview: 'Aperçu du petit widget : {{cities}}',
+    mediumPreview: 'Aperçu du widget moyen\u00A0: {{cities}}',
+    smallPreview: 'Aperçu du petit widget\u00A0: {{cities}}',
     howTo: {
       title: 'Ajouter un widget',
       message:
         'Appuyez longuement sur l’écran d’accueil, touchez Modifier ou +, puis cherchez Noonward.',
     },
     selected: 'Affichées · {{selectedCount}} sur {{maxCount}}',
-    orderNote: 'Maintenez une ville pour la déplacer. Le petit widget affiche la première.',
+    orderNote:
+      'Appuyez longuement sur une ville pour la déplacer. Le petit widget affiche la première.',
     available: 'Vos autres villes',
     limitNote: 'Le widget est plein. Retirez une ville ci-dessus pour en ajouter une autre.',
     add: 'Ajouter {{city}} au widget',

@@ -25,3 +25,11 @@ describe.each(['ru', 'es', 'fr'])('messages in %s', (language) => {
     expect(getParametersByKey(language)).toEqual(getParametersByKey('en'));
   });
 });
+
+it('uses a no-break space at French double punctuation and guillemets', () => {
+  const invalidMessages = flattenMessages(getMessages('fr')).filter(([, message]) =>
+    / [:;?!»]|« /.test(message),
+  );
+
+  expect(invalidMessages).toEqual([]);
+});
