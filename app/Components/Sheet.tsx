@@ -1,5 +1,6 @@
 import { useTheme } from '@Contexts/ThemeContext';
 import { Portal } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useId, useState } from 'react';
 
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
@@ -7,9 +8,11 @@ import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 /**
  * A controlled bottom sheet, rendered above all screens. `children` are mounted only while it is
  * open, and outside the screen's React tree: they see the app's contexts but not the screen's.
+ * It is hidden while its screen is unfocused, because a notification can push a screen at any time.
  */
 export function Sheet(props: SheetPanelProps): ReactElement | null {
-  const { isVisible, title, children } = props;
+  const { title, children } = props;
+  const isVisible = useIsFocused() && props.isVisible;
   const { transitionDurationMs } = useTheme();
   // The portal host renders the panels of all sheets as siblings, so keys must be unique.
   const sheetId = useId();
@@ -37,7 +40,12 @@ export function Sheet(props: SheetPanelProps): ReactElement | null {
   if (!presentation.isMounted) return null;
   return (
     <Portal>
-      <SheetPanel key={`${sheetId}-${presentation.key}`} {...props} {...content} />
+      <SheetPanel
+        key={`${sheetId}-${presentation.key}`}
+        {...props}
+        {...content}
+        isVisible={isVisible}
+      />
     </Portal>
   );
 }
