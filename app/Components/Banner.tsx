@@ -58,7 +58,7 @@ const useStyles = createThemedStyles((colors) => ({
   banner: {
     columnGap: SPACING.medium,
     rowGap: SPACING.tiny,
-    paddingHorizontal: SPACING.medium + 2,
+    paddingHorizontal: SPACING.cardInset,
     paddingVertical: SPACING.gap + 2,
     borderRadius: RADIUS.control,
     backgroundColor: colors.warningSurface,

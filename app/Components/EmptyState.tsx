@@ -17,7 +17,7 @@ interface EmptyStateProps {
   action?: { label: string; onPress(): unknown };
 }
 
-/** An empty or error state. Put it in a scroll view whose content container has `flexGrow: 1`. */
+/** An empty or error state. Render it in a scroll view whose content container has `flexGrow: 1`. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
   const { isLargeText } = useTheme();
   const { isBusy, handlePress } = useBusyPress(action?.onPress);

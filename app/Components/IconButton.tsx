@@ -1,11 +1,15 @@
-import { MIN_TOUCH_SIZE, RADIUS } from '@Constants/theme';
+import { RADIUS } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeContext';
 import { createThemedStyles } from '@Hooks/createThemedStyles';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { PressableSurface, type PressableSurfaceProps } from './PressableSurface';
+import {
+  PressableSurface,
+  type PressableSurfaceProps,
+  TOUCH_TARGET_STYLE,
+} from './PressableSurface';
 
 interface IconButtonProps extends Omit<PressableSurfaceProps, 'children' | 'style'> {
   icon: LucideIcon;
@@ -16,8 +20,8 @@ export function IconButton({ icon: Icon, label, ...props }: IconButtonProps): Re
   const styles = useStyles();
   const { colors, isLargeText } = useTheme();
   return (
-    <PressableSurface aria-label={label} style={styles.target} {...props}>
-      <View style={[styles.disc, isLargeText && styles.target]}>
+    <PressableSurface aria-label={label} style={TOUCH_TARGET_STYLE} {...props}>
+      <View style={[styles.disc, isLargeText && TOUCH_TARGET_STYLE]}>
         <Icon size={isLargeText ? 26 : 18} color={colors.text} />
       </View>
     </PressableSurface>
@@ -25,12 +29,6 @@ export function IconButton({ icon: Icon, label, ...props }: IconButtonProps): Re
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   disc: {
     width: 36,
     height: 36,

@@ -21,7 +21,7 @@ export function ListGroup({
     <View style={[styles.group, style]} {...props}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
-          {index > 0 && <View style={styles.separator} />}
+          {index > 0 && <ListSeparator />}
           {row}
         </Fragment>
       ))}
@@ -29,7 +29,11 @@ export function ListGroup({
   );
 }
 
+export function ListSeparator(): ReactElement {
+  return <View style={useStyles().separator} />;
+}
+
 const useStyles = createThemedStyles((colors) => ({
   group: { borderRadius: RADIUS.card, backgroundColor: colors.surface },
-  separator: { height: 1, marginHorizontal: SPACING.medium + 2, backgroundColor: colors.separator },
+  separator: { height: 1, marginHorizontal: SPACING.cardInset, backgroundColor: colors.separator },
 }));

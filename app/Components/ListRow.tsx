@@ -90,7 +90,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     columnGap: SPACING.medium,
-    paddingHorizontal: SPACING.medium + 2,
+    paddingHorizontal: SPACING.cardInset,
     paddingVertical: 5,
   },
   wrappedRow: { flexWrap: 'wrap', paddingBottom: SPACING.gap },

@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-/** The header is pinned, so its title gives up scale sooner than scrolling text does. */
+/** The header is pinned, so its title has a lower maximum scale than scrolling text. */
 const LARGE_TITLE_WIDTH_RATIO = 0.45;
 
 interface ModalHeaderProps {

@@ -1,6 +1,14 @@
-import { DISABLED_OPACITY, PRESSED_OPACITY } from '@Constants/theme';
+import { DISABLED_OPACITY, MIN_TOUCH_SIZE, PRESSED_OPACITY } from '@Constants/theme';
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+/** A minimum-size touch target around a smaller, centred control. */
+export const TOUCH_TARGET_STYLE: ViewStyle = {
+  width: MIN_TOUCH_SIZE,
+  height: MIN_TOUCH_SIZE,
+  alignItems: 'center',
+  justifyContent: 'center',
+};
 
 export interface PressableSurfaceProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;

@@ -14,5 +14,5 @@ export function SectionNote({ children }: { children: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  note: { paddingHorizontal: SPACING.medium + 2 },
+  note: { paddingHorizontal: SPACING.cardInset },
 });

@@ -41,7 +41,7 @@ function ToastView({ toast: { kind, message, action } }: { toast: Toast }): Reac
     return () => clearTimeout(timer);
   }, [kind, message, action, hideToast]);
 
-  // The toast stays long enough to receive the second tap of a double tap.
+  // The toast remains mounted for DOUBLE_TAP_INTERVAL_MS, to absorb the second tap of a double tap.
   useEffect(() => {
     if (!isActionPressed) return;
     const timer = setTimeout(hideToast, DOUBLE_TAP_INTERVAL_MS);

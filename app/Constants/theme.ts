@@ -63,7 +63,14 @@ export const THEME_COLORS: Record<ColorScheme, ThemeColors> = {
   dark: DARK_COLORS,
 };
 
-export const SPACING = { tiny: 4, gap: 8, medium: 12, gutter: 16, section: 24 } as const;
+export const SPACING = {
+  tiny: 4,
+  gap: 8,
+  medium: 12,
+  cardInset: 14,
+  gutter: 16,
+  section: 24,
+} as const;
 export const RADIUS = { tile: 10, control: 14, card: 16, sheet: 24, pill: 999 } as const;
 export const MIN_TOUCH_SIZE = 44;
 export const PRESSED_OPACITY = 0.65;

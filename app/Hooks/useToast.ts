@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useOverlayStore } from './useStores';
 
-export interface ToastActions {
+interface ToastActions {
   showToast(options: ToastOptions): void;
   /** Shows `message` with an Undo button that runs the write `undoChange`. */
   showUndoToast(message: string, undoChange: () => Promise<void>): void;
-  /** Runs `writeData` and resolves to true, or shows the save error and resolves to false. */
+  /** Runs `operation` and resolves to true, or shows `errorMessage` and resolves to false. */
+  attemptOperation(operation: () => unknown, errorMessage: string): Promise<boolean>;
+  /** `attemptOperation` with the save error. */
   attemptWrite(writeData: () => unknown): Promise<boolean>;
-  /** Runs `openTarget`, which leaves the app, and shows an error if it rejects. */
+  /** `attemptOperation` with the error for a link, a share sheet or the system settings. */
   attemptOpen(openTarget: () => Promise<void>): Promise<boolean>;
 }
 
@@ -19,12 +21,15 @@ export function useToast(): ToastActions {
   const showToast = useOverlayStore((state) => state.showToast);
 
   return useMemo(() => {
-    async function attemptOperation(operation: () => unknown, message: string): Promise<boolean> {
+    async function attemptOperation(
+      operation: () => unknown,
+      errorMessage: string,
+    ): Promise<boolean> {
       try {
         await operation();
         return true;
       } catch {
-        showToast({ kind: 'error', message });
+        showToast({ kind: 'error', message: errorMessage });
         return false;
       }
     }
@@ -35,6 +40,7 @@ export function useToast(): ToastActions {
 
     return {
       showToast,
+      attemptOperation,
       attemptWrite,
       attemptOpen: (openTarget) => attemptOperation(openTarget, t('common.openFailed')),
       showUndoToast: (message, undoChange) =>

@@ -1,8 +1,12 @@
 import { defineMessages } from './defineMessages';
 
 /** The licences of the city data require this notice, so it is not translated. */
-const DATA_ATTRIBUTION =
-  'City data © GeoNames (https://www.geonames.org), licensed under CC BY 4.0 (https://creativecommons.org/licenses/by/4.0/). The data has been filtered and modified and is provided without warranty. Includes data from Unicode CLDR, © Unicode, Inc., under the Unicode License v3 (https://www.unicode.org/license.txt).';
+const SOURCE_NOTICES = {
+  attribution:
+    'City data © GeoNames (https://www.geonames.org), licensed under CC BY 4.0 (https://creativecommons.org/licenses/by/4.0/). The data has been filtered and modified and is provided without warranty. Includes data from Unicode CLDR, © Unicode, Inc., under the Unicode License v3 (https://www.unicode.org/license.txt).',
+  geoNames: 'GeoNames',
+  creativeCommons: 'CC BY 4.0',
+};
 
 export const about = defineMessages({
   en: {
@@ -45,12 +49,7 @@ export const about = defineMessages({
           'A reminder set for a skipped time rings right after the change. One set for a repeated time rings once, the first time.',
       },
     },
-    sources: {
-      title: 'Data sources',
-      attribution: DATA_ATTRIBUTION,
-      geoNames: 'GeoNames',
-      creativeCommons: 'CC BY 4.0',
-    },
+    sources: { title: 'Data sources', ...SOURCE_NOTICES },
     licenses: {
       title: 'Licences',
       cldr: 'Unicode CLDR',
@@ -71,7 +70,7 @@ export const about = defineMessages({
       storage: {
         title: 'Данные остаются у вас',
         message:
-          'Города и напоминания хранятся на этом телефоне, а при включённой синхронизации и в вашем iCloud.',
+          'Города и напоминания хранятся на этом телефоне, а при включённой синхронизации\u00A0— и в вашем iCloud.',
         localMessage: 'Города и напоминания хранятся только на этом телефоне, без копии в облаке.',
       },
       location: {
@@ -85,7 +84,7 @@ export const about = defineMessages({
       schedule: {
         title: 'Иногда открывайте Noonward',
         message:
-          'Телефон хранит до {{reminderLimit}} ближайших уведомлений для каждого напоминания и до {{totalLimit}} всего. Запас пополняется, когда вы открываете приложение.',
+          'Телефон хранит до {{reminderLimit}} ближайших уведомлений для каждого напоминания и не более {{totalLimit}} в сумме. Запас пополняется, когда вы открываете приложение.',
       },
       zoneRules: {
         title: 'Обновляйте приложение',
@@ -95,15 +94,10 @@ export const about = defineMessages({
       clockChange: {
         title: 'Когда переводят часы',
         message:
-          'Если время пропущено, напоминание сработает сразу после перевода. Если оно повторяется, то только в первый раз.',
+          'Если нужное время пропускается, напоминание сработает сразу после перевода часов. Если наступает дважды\u00A0— только в первый раз.',
       },
     },
-    sources: {
-      title: 'Источники данных',
-      attribution: DATA_ATTRIBUTION,
-      geoNames: 'GeoNames',
-      creativeCommons: 'CC BY 4.0',
-    },
+    sources: { title: 'Источники данных', ...SOURCE_NOTICES },
     licenses: {
       title: 'Лицензии',
       cldr: 'Unicode CLDR',
@@ -119,7 +113,7 @@ export const about = defineMessages({
       title: 'Privacidad',
       collection: {
         title: 'No recopilamos nada',
-        message: 'Noonward no tiene cuentas, anuncios, analíticas ni servidor propio.',
+        message: 'Noonward no tiene cuentas, anuncios, analítica ni servidor propio.',
       },
       storage: {
         title: 'Tus datos son tuyos',
@@ -129,7 +123,7 @@ export const about = defineMessages({
           'Las ciudades y los avisos solo se guardan en este teléfono, sin copia en la nube.',
       },
       location: {
-        title: 'La ubicación solo nombra tu ciudad',
+        title: 'La ubicación solo sirve para mostrar tu ciudad',
         message:
           'La ciudad más cercana se busca en este teléfono. Noonward nunca envía tu ubicación.',
       },
@@ -142,22 +136,17 @@ export const about = defineMessages({
           'El teléfono guarda las próximas {{reminderLimit}} notificaciones de cada aviso, y {{totalLimit}} en total. Se reponen al abrir la app.',
       },
       zoneRules: {
-        title: 'Mantén la app al día',
+        title: 'Mantén la app actualizada',
         message:
           'Si un país cambia su zona horaria o su horario de verano, las nuevas reglas llegan con una actualización.',
       },
       clockChange: {
         title: 'Cuando cambia la hora',
         message:
-          'Si la hora de un aviso se salta, suena justo después del cambio. Si se repite, suena solo la primera vez.',
+          'Si el cambio se salta la hora de un aviso, este suena justo después. Si esa hora se repite, suena solo la primera vez.',
       },
     },
-    sources: {
-      title: 'Fuentes de datos',
-      attribution: DATA_ATTRIBUTION,
-      geoNames: 'GeoNames',
-      creativeCommons: 'CC BY 4.0',
-    },
+    sources: { title: 'Fuentes de datos', ...SOURCE_NOTICES },
     licenses: {
       title: 'Licencias',
       cldr: 'Unicode CLDR',
@@ -168,24 +157,24 @@ export const about = defineMessages({
   fr: {
     title: 'À propos',
     version: 'Version {{version}}',
-    zoneData: 'Données des fuseaux {{version}}',
+    zoneData: 'Base des fuseaux horaires {{version}}',
     privacy: {
-      title: 'Vie privée',
+      title: 'Confidentialité',
       collection: {
         title: 'Aucune collecte',
         message: 'Noonward n’a ni compte, ni publicité, ni mesure d’audience, ni serveur.',
       },
       storage: {
-        title: 'Vos données restent à vous',
+        title: 'Vos données vous appartiennent',
         message:
           'Villes et rappels sont conservés sur ce téléphone et, si la synchronisation est activée, dans votre iCloud privé.',
         localMessage:
           'Villes et rappels sont conservés uniquement sur ce téléphone, sans sauvegarde en ligne.',
       },
       location: {
-        title: 'La position sert à nommer votre ville',
+        title: 'La position sert seulement à afficher votre ville',
         message:
-          'La ville la plus proche est cherchée sur ce téléphone. Noonward n’envoie jamais votre position.',
+          'La ville la plus proche est recherchée sur ce téléphone. Noonward n’envoie jamais votre position.',
       },
     },
     limits: {
@@ -193,7 +182,7 @@ export const about = defineMessages({
       schedule: {
         title: 'Ouvrez Noonward de temps en temps',
         message:
-          'Le téléphone garde les {{reminderLimit}} prochaines alertes de chaque rappel, et {{totalLimit}} au total. Ouvrir l’app programme les suivantes.',
+          'Le téléphone garde les {{reminderLimit}} prochaines notifications de chaque rappel, et {{totalLimit}} au total. Les suivantes sont programmées à l’ouverture de l’app.',
       },
       zoneRules: {
         title: 'Gardez l’app à jour',
@@ -203,20 +192,15 @@ export const about = defineMessages({
       clockChange: {
         title: 'Aux changements d’heure',
         message:
-          'Si l’heure d’un rappel est sautée, il sonne juste après le changement. Si elle se répète, il ne sonne que la première fois.',
+          'Si le changement fait sauter l’heure d’un rappel, celui-ci sonne juste après. Si cette heure se répète, il ne sonne que la première fois.',
       },
     },
-    sources: {
-      title: 'Sources des données',
-      attribution: DATA_ATTRIBUTION,
-      geoNames: 'GeoNames',
-      creativeCommons: 'CC BY 4.0',
-    },
+    sources: { title: 'Sources des données', ...SOURCE_NOTICES },
     licenses: {
       title: 'Licences',
       cldr: 'Unicode CLDR',
       onest: 'Police Onest',
-      libraries: 'Logiciels libres',
+      libraries: 'Logiciels open source',
     },
   },
 });

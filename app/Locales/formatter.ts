@@ -5,7 +5,7 @@ import 'moment/locale/ru';
 import type { DayPhase } from '@Domain/dayPhase';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_DAY } from '@Domain/duration';
 import type { Language } from '@Domain/language';
-import { formatIsoTime, padTwoDigits } from '@Domain/wallTime';
+import { formatIsoTime, getYear, padTwoDigits } from '@Domain/wallTime';
 import { memoize } from '@Utils/memoize';
 import type { TFunction } from 'i18next';
 import moment from 'moment';
@@ -15,10 +15,10 @@ import type { AppMessages } from './messages';
 // Importing a locale makes it the global locale of moment.
 moment.locale('en');
 
-export type DateStyle = keyof AppMessages['format']['datePatterns'];
-export type WeekdayStyle = 'long' | 'short' | 'narrow';
+type DateStyle = keyof AppMessages['format']['datePatterns'];
+type WeekdayStyle = 'long' | 'short' | 'narrow';
 
-export interface TimeParts {
+interface TimeParts {
   digits: string;
   /** The AM or PM label, or null on a 24-hour clock. */
   period: string | null;
@@ -28,7 +28,6 @@ export interface TimeParts {
 export interface Formatter {
   language: Language;
   uses24HourClock: boolean;
-  /** For code outside React; components use `useTranslation`. */
   t: TFunction;
   getTimeParts(minuteOfDay: number): TimeParts;
   /** "14:20" or "2:20 PM". */
@@ -122,6 +121,16 @@ export function createFormatter(
     formatDate,
     formatWeekday,
   };
+}
+
+/** "Monday, 11 January", with the year if it differs from the year of `currentEpochDay`. */
+export function formatFullDate(
+  { formatDate }: Formatter,
+  epochDay: number,
+  currentEpochDay: number,
+): string {
+  const isCurrentYear = getYear(epochDay) === getYear(currentEpochDay);
+  return capitalizeText(formatDate(epochDay, isCurrentYear ? 'full' : 'fullWithYear'));
 }
 
 /** "+5:30", "−0:15" or "+14". */

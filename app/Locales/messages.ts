@@ -1,5 +1,6 @@
 import type { Language } from '@Domain/language';
 
+import { about } from './about';
 import { calendar } from './calendar';
 import { citySheet } from './citySheet';
 import { clocks } from './clocks';
@@ -11,9 +12,12 @@ import { reminders } from './reminders';
 import { search } from './search';
 import { settings } from './settings';
 import { sounds } from './sounds';
+import { syncStatus } from './syncStatus';
+import { widgetCities } from './widgetCities';
 import { widgets } from './widgets';
 
 const MESSAGES_BY_AREA = {
+  about,
   calendar,
   citySheet,
   clocks,
@@ -25,6 +29,8 @@ const MESSAGES_BY_AREA = {
   search,
   settings,
   sounds,
+  syncStatus,
+  widgetCities,
   widgets,
 };
 

@@ -1,7 +1,4 @@
-import { about } from './about';
 import { defineMessages } from './defineMessages';
-import { syncStatus } from './syncStatus';
-import { widgetCities } from './widgetCities';
 
 const LANGUAGE_NAMES = { en: 'English', ru: 'Русский', es: 'Español', fr: 'Français' };
 
@@ -21,9 +18,6 @@ export const settings = defineMessages({
     },
     privacy: 'No account, no tracking. Your data stays on this phone and in your private iCloud.',
     localPrivacy: 'No account, no tracking. Your data stays on this phone.',
-    sync: syncStatus.en,
-    widgetCities: widgetCities.en,
-    about: about.en,
   },
   ru: {
     appearance: 'Оформление',
@@ -38,11 +32,8 @@ export const settings = defineMessages({
       unknown: 'Нажмите, чтобы разрешить',
       openSettingsHint: 'Открывает настройки телефона',
     },
-    privacy: 'Без аккаунта и слежки. Ваши данные остаются на этом телефоне и в вашем iCloud.',
-    localPrivacy: 'Без аккаунта и слежки. Ваши данные остаются на этом телефоне.',
-    sync: syncStatus.ru,
-    widgetCities: widgetCities.ru,
-    about: about.ru,
+    privacy: 'Без аккаунта и отслеживания. Ваши данные остаются на этом телефоне и в вашем iCloud.',
+    localPrivacy: 'Без аккаунта и отслеживания. Ваши данные остаются на этом телефоне.',
   },
   es: {
     appearance: 'Aspecto',
@@ -59,9 +50,6 @@ export const settings = defineMessages({
     },
     privacy: 'Sin cuenta ni rastreo. Tus datos se quedan en este teléfono y en tu iCloud privado.',
     localPrivacy: 'Sin cuenta ni rastreo. Tus datos se quedan en este teléfono.',
-    sync: syncStatus.es,
-    widgetCities: widgetCities.es,
-    about: about.es,
   },
   fr: {
     appearance: 'Apparence',
@@ -78,8 +66,5 @@ export const settings = defineMessages({
     },
     privacy: 'Ni compte ni suivi. Vos données restent sur ce téléphone et dans votre iCloud privé.',
     localPrivacy: 'Ni compte ni suivi. Vos données restent sur ce téléphone.',
-    sync: syncStatus.fr,
-    widgetCities: widgetCities.fr,
-    about: about.fr,
   },
 });

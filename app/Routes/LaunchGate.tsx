@@ -11,11 +11,11 @@ import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'rea
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-/** After this delay the splash screen gives way to a spinner, so that a slow launch is visible. */
+/** After this delay a spinner replaces the splash screen, so that a slow launch is visible. */
 const MAX_SPLASH_DURATION_MS = 1500;
 
-/** The first row waits this long for the saved cities, so that all rows usually appear together. */
-const MAX_CITY_WAIT_MS = 1000;
+/** The first render waits for the saved cities until this timeout, so that rows appear together. */
+const CITY_LOAD_TIMEOUT_MS = 1000;
 
 const FONT_SOURCES = {
   [FONT_FAMILIES.regular]: Onest_400Regular,
@@ -32,16 +32,16 @@ export function LaunchGate({ children }: PropsWithChildren): ReactNode {
   const loadStatus = useUserDataStore((state) => state.loadStatus);
   const loadRecords = useUserDataStore((state) => state.loadRecords);
   const areCitiesLoading = useCityStore((state) => state.loadStatus === 'loading');
-  const [hasCityWaitExpired, setHasCityWaitExpired] = useState(false);
+  const [hasCityLoadTimedOut, setHasCityLoadTimedOut] = useState(false);
 
   const isLoading =
     (!areFontsLoaded && !fontError) ||
     loadStatus === 'loading' ||
-    (loadStatus === 'ready' && areCitiesLoading && !hasCityWaitExpired);
+    (loadStatus === 'ready' && areCitiesLoading && !hasCityLoadTimedOut);
 
   useEffect(() => {
     if (loadStatus !== 'ready' || !areCitiesLoading) return;
-    const timer = setTimeout(() => setHasCityWaitExpired(true), MAX_CITY_WAIT_MS);
+    const timer = setTimeout(() => setHasCityLoadTimedOut(true), CITY_LOAD_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [loadStatus, areCitiesLoading]);
 

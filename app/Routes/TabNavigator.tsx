@@ -7,11 +7,13 @@ import type { ReactElement } from 'react';
 import { TabBar } from './Components/TabBar';
 import type { TabParamList } from './routeParams';
 import { useExternalNavigation } from './useExternalNavigation';
+import { useQuickActions } from './useQuickActions';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   useExternalNavigation();
+  useQuickActions();
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>

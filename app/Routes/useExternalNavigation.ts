@@ -44,14 +44,4 @@ export function useExternalNavigation(): void {
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [services]);
-
-  useEffect(() => {
-    services.quickActionMenu
-      .setActions([
-        { id: 'new-reminder', title: t('common.newReminder') },
-        { id: 'add-city', title: t('common.addCity') },
-      ])
-      // Some Android launchers have no shortcuts; both actions remain available in the app.
-      .catch(() => undefined);
-  }, [services, t]);
 }

@@ -1,4 +1,5 @@
 import { parseIsoDate, parseIsoTime } from '@Domain/wallTime';
+import { formatFullDate } from '@Locales/formatter';
 
 import { buildFormatter } from '../support/builders';
 
@@ -49,5 +50,18 @@ describe('formatter', () => {
     ['fr', 'lundi 1er mars'],
   ])('formats a full date in %s', (language, expected) => {
     expect(buildFormatter(language).formatDate(parseIsoDate('2027-03-01'), 'full')).toBe(expected);
+  });
+});
+
+describe('formatFullDate', () => {
+  it.each([
+    ['2027-12-31', 'Viernes, 31 de diciembre'],
+    ['2028-01-01', 'Sábado, 1 de enero de 2028'],
+  ])('adds the year only outside the current year: %s', (date, expected) => {
+    const currentEpochDay = parseIsoDate('2027-01-11');
+
+    expect(formatFullDate(buildFormatter('es'), parseIsoDate(date), currentEpochDay)).toBe(
+      expected,
+    );
   });
 });

@@ -20,7 +20,7 @@ export function AddToCalendarButton({ getReminder, style }: CalendarButtonProps)
   const { isRunning, runAction } = useExclusiveAction(t('calendar.addFailed'));
   const [duplicateEvent, setDuplicateEvent] = useState<CalendarEvent | null>(null);
 
-  /** Also records a write that completes after its timeout, so that a second attempt asks first. */
+  /** Also records a write that completes after its timeout, so that a retry needs confirmation. */
   async function writeEvent(event: CalendarEvent): Promise<AddEventResult> {
     const result = await calendarWriter.addEvent(event);
     if (result === 'added') recordAddedEvent(keyValueStorage, event);

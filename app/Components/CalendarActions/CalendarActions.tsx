@@ -1,7 +1,6 @@
-import { SPACING } from '@Constants/theme';
-import { useTheme } from '@Contexts/ThemeContext';
+import { useButtonPairStyles } from '@Hooks/useButtonPairStyles';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AddToCalendarButton } from './AddToCalendarButton';
 import type { CalendarButtonProps } from './calendarButtonProps';
@@ -10,18 +9,11 @@ import { ShareEventFileButton } from './ShareEventFileButton';
 type CalendarActionsProps = Pick<CalendarButtonProps, 'getReminder'>;
 
 export function CalendarActions({ getReminder }: CalendarActionsProps): ReactElement {
-  const { isLargeText } = useTheme();
-  const buttonStyle = !isLargeText && styles.column;
+  const pairStyles = useButtonPairStyles();
   return (
-    <View style={[styles.pair, !isLargeText && styles.row]}>
-      <AddToCalendarButton getReminder={getReminder} style={buttonStyle} />
-      <ShareEventFileButton getReminder={getReminder} style={buttonStyle} />
+    <View style={pairStyles.container}>
+      <AddToCalendarButton getReminder={getReminder} style={pairStyles.button} />
+      <ShareEventFileButton getReminder={getReminder} style={pairStyles.button} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { gap: SPACING.gap },
-  row: { flexDirection: 'row' },
-  column: { flex: 1 },
-});

@@ -7,9 +7,9 @@ interface ExclusiveAction {
   runAction(action: () => Promise<void>): Promise<void>;
 }
 
-/** Guards an action against a double tap and shows `failureMessage` if it rejects. */
-export function useExclusiveAction(failureMessage: string): ExclusiveAction {
-  const { showToast } = useToast();
+/** Guards an action against a double tap and shows `errorMessage` if it rejects. */
+export function useExclusiveAction(errorMessage: string): ExclusiveAction {
+  const { attemptOperation } = useToast();
   const [isRunning, setIsRunning] = useState(false);
   // A second tap can arrive before the state update has rendered.
   const isRunningRef = useRef(false);
@@ -18,11 +18,7 @@ export function useExclusiveAction(failureMessage: string): ExclusiveAction {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
-    try {
-      await action();
-    } catch {
-      showToast({ kind: 'error', message: failureMessage });
-    }
+    await attemptOperation(action, errorMessage);
     isRunningRef.current = false;
     setIsRunning(false);
   }

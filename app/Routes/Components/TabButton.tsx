@@ -36,7 +36,7 @@ export function TabButton({ tabName, width, isSelected, onPress }: TabButtonProp
 
   const { icon: Icon, labelKey } = TABS[tabName];
   const color = isSelected ? 'tabBarText' : 'tabBarSecondaryText';
-  // All tabs decide on the longest label, so that they show or hide their labels together.
+  // Every tab measures the longest label, so that they show or hide their labels together.
   const labelWidthEm = Math.max(
     ...Object.values(TABS).map((tab) => estimateTextWidthEm(t(tab.labelKey))),
   );

@@ -19,10 +19,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppIdentity } from './Components/AppIdentity';
 import { DataSourcesSection } from './Components/DataSourcesSection';
 import { LicensesSection } from './Components/LicensesSection';
-import { StatementRow } from './Components/StatementRow';
+import { ParagraphRow } from './Components/ParagraphRow';
 
 export function AboutScreen(): ReactElement {
-  const { t } = useTranslation(undefined, { keyPrefix: 'settings.about' });
+  const { t } = useTranslation(undefined, { keyPrefix: 'about' });
   const { syncStore } = useServices();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.gutter;
 
@@ -33,17 +33,17 @@ export function AboutScreen(): ReactElement {
         <AppIdentity />
         <SectionLabel>{t('privacy.title')}</SectionLabel>
         <ListGroup>
-          <StatementRow
+          <ParagraphRow
             icon={EyeOff}
             title={t('privacy.collection.title')}
             message={t('privacy.collection.message')}
           />
-          <StatementRow
+          <ParagraphRow
             icon={Lock}
             title={t('privacy.storage.title')}
             message={t(syncStore ? 'privacy.storage.message' : 'privacy.storage.localMessage')}
           />
-          <StatementRow
+          <ParagraphRow
             icon={Navigation}
             title={t('privacy.location.title')}
             message={t('privacy.location.message')}
@@ -51,7 +51,7 @@ export function AboutScreen(): ReactElement {
         </ListGroup>
         <SectionLabel>{t('limits.title')}</SectionLabel>
         <ListGroup>
-          <StatementRow
+          <ParagraphRow
             icon={BellRing}
             title={t('limits.schedule.title')}
             message={t('limits.schedule.message', {
@@ -59,12 +59,12 @@ export function AboutScreen(): ReactElement {
               totalLimit: MAX_PENDING_NOTIFICATIONS,
             })}
           />
-          <StatementRow
+          <ParagraphRow
             icon={Globe}
             title={t('limits.zoneRules.title')}
             message={t('limits.zoneRules.message')}
           />
-          <StatementRow
+          <ParagraphRow
             icon={RotateCw}
             title={t('limits.clockChange.title')}
             message={t('limits.clockChange.message')}

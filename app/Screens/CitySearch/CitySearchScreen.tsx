@@ -1,4 +1,5 @@
 import { Banner } from '@Components/Banner';
+import { ListSeparator } from '@Components/ListGroup';
 import { ModalHeader } from '@Components/ModalHeader';
 import { ScreenContainer } from '@Components/ScreenContainer';
 import { SectionLabel } from '@Components/SectionLabel';
@@ -31,18 +32,18 @@ export function CitySearchScreen(screenProps: StackScreenProps<'CitySearch'>): R
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlatList<CitySearchResult>>(null);
   const [query, setQuery] = useState('');
-  const { status, results, answeredQuery, retrySearch } = useCitySearch(query.trim());
+  const { status, results, resultQuery, retrySearch } = useCitySearch(query.trim());
   const selectCity = useCitySelection(screenProps);
   const savedCities = useUserDataStore((state) => state.savedCities);
 
   const isAddingCity = screenProps.route.params.purpose === 'addCity';
   const isLimitReached = isAddingCity && savedCities.length >= MAX_SAVED_CITY_COUNT;
-  const hasSuggestions = answeredQuery === '' && results.length > 0;
+  const hasSuggestions = resultQuery === '' && results.length > 0;
 
-  useResultAnnouncement(status === 'ready' ? answeredQuery : '', results.length);
+  useResultAnnouncement(status === 'ready' ? resultQuery : '', results.length);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [answeredQuery]);
+  }, [resultQuery]);
 
   function renderResult({ item, index }: ListRenderItemInfo<CitySearchResult>): ReactElement {
     const isLast = index === results.length - 1;
@@ -50,11 +51,11 @@ export function CitySearchScreen(screenProps: StackScreenProps<'CitySearch'>): R
       <View style={[styles.cell, index === 0 && styles.firstCell, isLast && styles.lastCell]}>
         <CityResultRow
           {...item}
-          query={answeredQuery}
+          query={resultQuery}
           isAdded={isAddingCity && savedCities.some(({ cityId }) => cityId === item.city.id)}
           onSelect={selectCity}
         />
-        {!isLast && <View style={styles.separator} />}
+        {!isLast && <ListSeparator />}
       </View>
     );
   }

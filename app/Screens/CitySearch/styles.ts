@@ -8,5 +8,4 @@ export const useStyles = createThemedStyles((colors) => ({
   cell: { backgroundColor: colors.surface },
   firstCell: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   lastCell: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-  separator: { height: 1, marginHorizontal: SPACING.medium + 2, backgroundColor: colors.separator },
 }));

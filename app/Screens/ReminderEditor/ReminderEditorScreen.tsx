@@ -33,7 +33,7 @@ import { useStoredReminder } from './hooks/useStoredReminder';
 import { useZoneLocation } from './hooks/useZoneLocation';
 import { useZoneSelection } from './hooks/useZoneSelection';
 
-/** On a shorter screen, a pinned preview and the keyboard would leave too little of the form. */
+/** On a shorter screen, a pinned preview and the keyboard would cover most of the form. */
 const MIN_PINNED_PREVIEW_SCREEN_HEIGHT = 660;
 
 export function ReminderEditorScreen({
@@ -136,7 +136,7 @@ export function ReminderEditorScreen({
         )}
       </EditorLayout>
       <ConfirmSheet
-        isVisible={exitGuard.isQuestionVisible}
+        isVisible={exitGuard.isConfirmationVisible}
         title={t('editor.discard.title')}
         message={t('editor.discard.message')}
         confirmLabel={t('editor.discard.confirm')}

@@ -10,7 +10,7 @@ export const useFieldStyles = createThemedStyles((colors) => ({
   group: { gap: 6 },
   field: {
     minHeight: 54,
-    paddingHorizontal: SPACING.medium + 2 - BORDER_WIDTH,
+    paddingHorizontal: SPACING.cardInset - BORDER_WIDTH,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.surface,
     borderRadius: RADIUS.control,

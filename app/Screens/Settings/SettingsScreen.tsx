@@ -53,7 +53,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
           <ListGroup style={styles.aboutGroup}>
             <ListRow
               icon={Info}
-              title={t('settings.about.title')}
+              title={t('about.title')}
               value={deviceEnvironment.appVersion}
               trailingIcon={ChevronRight}
               onPress={() => navigation.navigate('About')}

@@ -49,8 +49,8 @@ export function WidgetCitiesScreen({ navigation }: StackScreenProps<'WidgetCitie
       return (
         <EmptyState
           icon={LayoutGrid}
-          title={t('settings.widgetCities.empty.title')}
-          message={t('settings.widgetCities.empty.message')}
+          title={t('widgetCities.empty.title')}
+          message={t('widgetCities.empty.message')}
           action={{
             label: t('common.addCity'),
             onPress: () => navigation.navigate('CitySearch', { purpose: 'addCity' }),
@@ -72,7 +72,7 @@ export function WidgetCitiesScreen({ navigation }: StackScreenProps<'WidgetCitie
 
   return (
     <ScreenContainer>
-      <ModalHeader title={t('settings.widgetCities.title')} dismissAction="back" />
+      <ModalHeader title={t('widgetCities.title')} dismissAction="back" />
       <Animated.ScrollView
         ref={scrollRef}
         contentContainerStyle={[styles.content, { paddingBottom }]}

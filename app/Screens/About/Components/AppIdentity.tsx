@@ -26,10 +26,10 @@ export function AppIdentity(): ReactElement {
         {APP_NAME}
       </AppText>
       <AppText variant="secondary" color="secondaryText" style={styles.text}>
-        {t('settings.about.version', { version: appVersion })}
+        {t('about.version', { version: appVersion })}
       </AppText>
       <AppText variant="secondary" color="secondaryText" style={styles.text}>
-        {t('settings.about.zoneData', { version: ZONE_DATA_VERSION })}
+        {t('about.zoneData', { version: ZONE_DATA_VERSION })}
       </AppText>
     </View>
   );

@@ -22,7 +22,7 @@ export function DataSourcesSection(): ReactElement {
 
   return (
     <>
-      <SectionLabel>{t('settings.about.sources.title')}</SectionLabel>
+      <SectionLabel>{t('about.sources.title')}</SectionLabel>
       <ListGroup>
         <AppText
           variant="secondary"
@@ -30,13 +30,13 @@ export function DataSourcesSection(): ReactElement {
           accessibilityLanguage="en"
           style={styles.attribution}
         >
-          {t('settings.about.sources.attribution')}
+          {t('about.sources.attribution')}
         </AppText>
         {SOURCE_LINKS.map(({ id, url }) => (
           <ListRow
             key={id}
             role="link"
-            title={t(`settings.about.sources.${id}`)}
+            title={t(`about.sources.${id}`)}
             trailingIcon={ArrowUpRight}
             onPress={() => void attemptOpen(() => deviceEnvironment.openExternalUrl(url))}
           />
@@ -46,4 +46,4 @@ export function DataSourcesSection(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ attribution: { padding: SPACING.medium + 2 } });
+const styles = StyleSheet.create({ attribution: { padding: SPACING.cardInset } });

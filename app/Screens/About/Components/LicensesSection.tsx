@@ -5,14 +5,13 @@ import { ListRow } from '@Components/ListRow';
 import { SectionLabel } from '@Components/SectionLabel';
 import { Sheet } from '@Components/Sheet';
 import { SPACING } from '@Constants/theme';
-import { useIsFocused } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import licenseNotices from '../licenseNotices.json';
-import { StatementRow } from './StatementRow';
+import { ParagraphRow } from './ParagraphRow';
 
 const NOTICE_IDS = ['cldr', 'onest', 'libraries'] as const;
 
@@ -20,27 +19,26 @@ type NoticeId = (typeof NOTICE_IDS)[number];
 
 export function LicensesSection(): ReactElement {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const [openNoticeId, setOpenNoticeId] = useState<NoticeId | null>(null);
   const closeNotice = (): void => setOpenNoticeId(null);
 
   return (
     <>
-      <SectionLabel>{t('settings.about.licenses.title')}</SectionLabel>
+      <SectionLabel>{t('about.licenses.title')}</SectionLabel>
       <ListGroup>
         {NOTICE_IDS.map((noticeId) => (
           <ListRow
             key={noticeId}
-            title={t(`settings.about.licenses.${noticeId}`)}
+            title={t(`about.licenses.${noticeId}`)}
             trailingIcon={ChevronRight}
             onPress={() => setOpenNoticeId(noticeId)}
           />
         ))}
       </ListGroup>
       <Sheet
-        isVisible={openNoticeId !== null && isFocused}
+        isVisible={openNoticeId !== null}
         onClose={closeNotice}
-        title={openNoticeId ? t(`settings.about.licenses.${openNoticeId}`) : undefined}
+        title={openNoticeId ? t(`about.licenses.${openNoticeId}`) : undefined}
       >
         {openNoticeId && <NoticeContent noticeId={openNoticeId} />}
         <Button variant="secondary" label={t('common.done')} onPress={closeNotice} />
@@ -54,7 +52,7 @@ function NoticeContent({ noticeId }: { noticeId: NoticeId }): ReactElement | Rea
 
   return licenseNotices.libraries.map(({ license, packageNames, copyrights, terms }) => (
     <ListGroup key={terms}>
-      <StatementRow title={license} message={packageNames.join(', ')} />
+      <ParagraphRow title={license} message={packageNames.join(', ')} />
       <View style={styles.terms}>
         <LegalText text={[...copyrights, terms].join('\n\n')} />
       </View>
@@ -71,4 +69,4 @@ function LegalText({ text }: { text: string }): ReactElement[] {
   ));
 }
 
-const styles = StyleSheet.create({ terms: { gap: SPACING.gap, padding: SPACING.medium + 2 } });
+const styles = StyleSheet.create({ terms: { gap: SPACING.gap, padding: SPACING.cardInset } });

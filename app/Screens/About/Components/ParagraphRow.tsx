@@ -4,14 +4,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-interface StatementRowProps {
+interface ParagraphRowProps {
   icon?: LucideIcon;
   title: string;
   message: string;
 }
 
 /** A row with a paragraph. A screen reader reads it as one element. */
-export function StatementRow({ icon, title, message }: StatementRowProps): ReactElement {
+export function ParagraphRow({ icon, title, message }: ParagraphRowProps): ReactElement {
   return (
     <View accessible style={styles.row}>
       <ListRow icon={icon} title={title} description={message} />

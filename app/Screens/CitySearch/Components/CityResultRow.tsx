@@ -7,11 +7,11 @@ import { TimeText } from '@Components/TimeText';
 import { RADIUS, SPACING } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { City } from '@Domain/city';
-import { getCityClock } from '@Domain/clock';
 import type { Language } from '@Domain/language';
 import { getCompactText } from '@Domain/search/searchText';
 import { createThemedStyles } from '@Hooks/createThemedStyles';
-import { useDeviceStore, useFormatter } from '@Hooks/useStores';
+import { useCurrentClock } from '@Hooks/useCurrentClock';
+import { useFormatter } from '@Hooks/useStores';
 import type { CitySearchResult } from '@Services/CityRepository';
 import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactElement } from 'react';
@@ -33,7 +33,7 @@ interface CityResultRowProps extends CitySearchResult {
   onSelect(city: City): void;
 }
 
-/** Where width is short, the name gets its own line, and the flag joins the time below it. */
+/** In the stacked layout, the name has its own line, above the flag and the time. */
 export const CityResultRow = memo(function CityResultRow({
   city,
   abbreviation,
@@ -45,13 +45,11 @@ export const CityResultRow = memo(function CityResultRow({
   const styles = useStyles();
   const { isLargeText, fontScale, iconScale, screenWidth } = useTheme();
   const { language, uses24HourClock, formatTime, formatPhase } = useFormatter();
-  const instant = useDeviceStore((state) => state.now);
-  const userTimeZone = useDeviceStore((state) => state.timeZone);
 
-  const { minuteOfDay, phase } = getCityClock({ instant, timeZone: city.timeZone, userTimeZone });
+  const { minuteOfDay, phase } = useCurrentClock(city.timeZone);
   const name = city.names[language];
-  const area = formatArea(city, language);
-  const status = isAdded ? t('search.alreadyAdded') : formatPhase(phase);
+  const regionAndCountry = formatRegionAndCountry(city, language);
+  const statusLabel = isAdded ? t('search.alreadyAdded') : formatPhase(phase);
   const flag = <Flag countryCode={city.countryCode} />;
   const badgeSize = BADGE_SIZE * iconScale;
   const minInlineWidth = uses24HourClock ? MIN_INLINE_WIDTH_24_HOUR : MIN_INLINE_WIDTH_12_HOUR;
@@ -60,7 +58,7 @@ export const CityResultRow = memo(function CityResultRow({
   return (
     <PressableSurface
       testID={`city-result-${city.id}`}
-      aria-label={[name, abbreviation, area, formatTime(minuteOfDay), status]
+      aria-label={[name, abbreviation, regionAndCountry, formatTime(minuteOfDay), statusLabel]
         .filter(Boolean)
         .join(', ')}
       disabled={isAdded}
@@ -80,7 +78,7 @@ export const CityResultRow = memo(function CityResultRow({
           )}
         </View>
         <AppText variant="secondary" color="secondaryText">
-          {area}
+          {regionAndCountry}
         </AppText>
       </View>
       <View style={styles.line}>
@@ -105,7 +103,10 @@ export const CityResultRow = memo(function CityResultRow({
 });
 
 /** "Ontario, Canada". Omits a region that repeats the name of the city. */
-function formatArea({ names, regionName, countryNames }: City, language: Language): string {
+function formatRegionAndCountry(
+  { names, regionName, countryNames }: City,
+  language: Language,
+): string {
   const hasDistinctRegion =
     regionName !== '' && getCompactText(regionName) !== getCompactText(names.en);
   return hasDistinctRegion ? `${regionName}, ${countryNames[language]}` : countryNames[language];
@@ -115,7 +116,7 @@ const useStyles = createThemedStyles((colors) => ({
   result: {
     minHeight: 62,
     rowGap: SPACING.tiny,
-    paddingHorizontal: SPACING.medium + 2,
+    paddingHorizontal: SPACING.cardInset,
     paddingVertical: SPACING.gap + 2,
   },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.medium },

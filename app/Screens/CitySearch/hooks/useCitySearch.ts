@@ -7,17 +7,17 @@ export type SearchStatus = 'loading' | 'ready' | 'failed';
 interface SearchResponse {
   status: SearchStatus;
   results: CitySearchResult[];
-  /** The query that `results` answer. It lags behind the input while a search runs. */
-  answeredQuery: string;
+  /** The query that produced `results`. It differs from the input while a search is pending. */
+  resultQuery: string;
 }
 
 interface CitySearch extends SearchResponse {
   retrySearch(): void;
 }
 
-const INITIAL_RESPONSE: SearchResponse = { status: 'loading', results: [], answeredQuery: '' };
+const INITIAL_RESPONSE: SearchResponse = { status: 'loading', results: [], resultQuery: '' };
 
-/** Keeps the previous results until those of `query` arrive, and ignores outdated responses. */
+/** Keeps the previous results until those of `query` arrive, and ignores stale responses. */
 export function useCitySearch(query: string): CitySearch {
   const { cityRepository } = useRuntime();
   const [response, setResponse] = useState(INITIAL_RESPONSE);
@@ -26,8 +26,8 @@ export function useCitySearch(query: string): CitySearch {
   useEffect(() => {
     let isCurrent = true;
     cityRepository.searchCities(query).then(
-      (results) => isCurrent && setResponse({ status: 'ready', results, answeredQuery: query }),
-      () => isCurrent && setResponse({ status: 'failed', results: [], answeredQuery: query }),
+      (results) => isCurrent && setResponse({ status: 'ready', results, resultQuery: query }),
+      () => isCurrent && setResponse({ status: 'failed', results: [], resultQuery: query }),
     );
     return () => {
       isCurrent = false;

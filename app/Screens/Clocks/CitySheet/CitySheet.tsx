@@ -2,13 +2,13 @@ import { Button } from '@Components/Button';
 import { Sheet } from '@Components/Sheet';
 import { SPACING } from '@Constants/theme';
 import { useServices } from '@Contexts/RuntimeContext';
-import { useTheme } from '@Contexts/ThemeContext';
 import type { ClockLocation } from '@Domain/city';
 import { getCityClock } from '@Domain/clock';
 import { getSharedTimes } from '@Domain/sharedTimes';
+import { useButtonPairStyles } from '@Hooks/useButtonPairStyles';
 import { useCityStore, useDeviceStore, useFormatter, useLocationStore } from '@Hooks/useStores';
 import { useToast } from '@Hooks/useToast';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +16,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatSharedTimes } from './citySheetText';
 import { CitySky } from './CitySky';
 import { GoToTimeButton } from './GoToTimeButton';
-import { ZoneFacts } from './ZoneFacts';
+import { ZoneDetails } from './ZoneDetails';
 
 interface CitySheetProps {
   /** Null closes the sheet. */
@@ -32,7 +32,6 @@ interface CitySheetProps {
 
 export function CitySheet({ location, ...props }: CitySheetProps): ReactElement {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { language } = useFormatter();
 
   function openEditor({ id, timeZone }: ClockLocation): void {
@@ -43,11 +42,7 @@ export function CitySheet({ location, ...props }: CitySheetProps): ReactElement 
   }
 
   return (
-    <Sheet
-      isVisible={location !== null && isFocused}
-      onClose={props.onClose}
-      label={location?.names[language]}
-    >
+    <Sheet isVisible={location !== null} onClose={props.onClose} label={location?.names[language]}>
       {location && (
         <CitySheetContent {...props} location={location} onRemind={() => openEditor(location)} />
       )}
@@ -64,14 +59,13 @@ function CitySheetContent(props: CitySheetContentProps): ReactElement {
   const { location, instant, onClose, onGoToInstant, onRemind, onRemove } = props;
   const formatter = useFormatter();
   const { t } = formatter;
-  const { isLargeText } = useTheme();
+  const pairStyles = useButtonPairStyles();
   const { fileSharer } = useServices();
   const { attemptOpen } = useToast();
   const userTimeZone = useDeviceStore((state) => state.timeZone);
   const userLocation = useLocationStore((state) => state.location);
   const savedCities = useCityStore((state) => state.visibleCities);
   const clock = getCityClock({ instant, timeZone: location.timeZone, userTimeZone });
-  const pairedButtonStyle = !isLargeText && styles.pairedButton;
 
   function shareTimes(): void {
     const text = formatSharedTimes(formatter, getSharedTimes(instant, userLocation, savedCities));
@@ -91,25 +85,25 @@ function CitySheetContent(props: CitySheetContentProps): ReactElement {
   return (
     <>
       <CitySky location={location} instant={instant} clock={clock} />
-      <ZoneFacts
+      <ZoneDetails
         timeZone={location.timeZone}
         instant={instant}
         offsetDifferenceMinutes={clock.offsetDifferenceMinutes}
       />
       <Button label={t('citySheet.remind')} onPress={onRemind} style={styles.firstAction} />
-      <View style={[styles.buttonPair, !isLargeText && styles.row]}>
+      <View style={pairStyles.container}>
         <GoToTimeButton
           location={location}
           instant={instant}
           onGoToInstant={goToInstant}
-          style={pairedButtonStyle}
+          style={pairStyles.button}
         />
         <Button
           variant="secondary"
           icon={Share}
           label={t('citySheet.share')}
           onPress={shareTimes}
-          style={pairedButtonStyle}
+          style={pairStyles.button}
         />
       </View>
       {onRemove && <Button variant="danger" label={t('citySheet.remove')} onPress={removeCity} />}
@@ -119,7 +113,4 @@ function CitySheetContent(props: CitySheetContentProps): ReactElement {
 
 const styles = StyleSheet.create({
   firstAction: { marginTop: SPACING.gap },
-  buttonPair: { gap: SPACING.gap },
-  row: { flexDirection: 'row' },
-  pairedButton: { flex: 1 },
 });

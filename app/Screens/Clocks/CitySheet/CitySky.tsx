@@ -10,13 +10,13 @@ import type { ClockLocation } from '@Domain/city';
 import type { CityClock } from '@Domain/clock';
 import { getSkyTextColor } from '@Domain/sky/skyColors';
 import { SKYLINE_HEIGHT } from '@Domain/sky/skyline';
+import { getUtcWallTime } from '@Domain/wallTime';
 import { useDeviceStore, useFormatter } from '@Hooks/useStores';
+import { formatFullDate } from '@Locales/formatter';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatFullDate } from './citySheetText';
-
-/** The share of the screen width that the text leaves to the sun or moon. */
+/** The fraction of the screen width that is reserved for the sun or moon. */
 const FREE_WIDTH_RATIO = 0.26;
 /** The screen width per character at which a word of the name fits beside the sun or moon. */
 const NAME_CHARACTER_WIDTH = 26;
@@ -62,7 +62,7 @@ export function CitySky({ location, instant, clock }: CitySkyProps): ReactElemen
       <View accessible style={styles.timeBlock}>
         <TimeText minuteOfDay={clock.minuteOfDay} style={{ color }} />
         <AppText weight="medium" style={{ color }}>
-          {formatFullDate(formatter, clock.epochDay, now)}
+          {formatFullDate(formatter, clock.epochDay, getUtcWallTime(now).epochDay)}
         </AppText>
         <View style={[styles.line, styles.markers]}>
           {instant !== now && (

@@ -19,7 +19,7 @@ interface PickerState {
   value: WallTime;
 }
 
-/** Asks for a date and then a time in the zone of `location`, starting from `instant`. */
+/** Opens a date picker and then a time picker for the zone of `location`, starting from `instant`. */
 export function GoToTimeButton(props: GoToTimeButtonProps): ReactElement {
   const { location, instant, onGoToInstant, style } = props;
   const { t, language } = useFormatter();

@@ -10,13 +10,13 @@ import type { ReactElement } from 'react';
 
 import { formatOffsetDifference, formatTransition, formatZoneLabel } from './citySheetText';
 
-interface ZoneFactsProps {
+interface ZoneDetailsProps {
   timeZone: string;
   instant: number;
   offsetDifferenceMinutes: number;
 }
 
-export function ZoneFacts(props: ZoneFactsProps): ReactElement {
+export function ZoneDetails(props: ZoneDetailsProps): ReactElement {
   const { timeZone, instant, offsetDifferenceMinutes } = props;
   const formatter = useFormatter();
   const now = useDeviceStore((state) => state.now);

@@ -1,14 +1,7 @@
 import type { SharedTime } from '@Domain/sharedTimes';
 import { getUtcOffsetMinutes } from '@Domain/timeZone';
-import { getUtcWallTime, getYear } from '@Domain/wallTime';
 import { getZoneAbbreviation, type ZoneTransition } from '@Domain/zoneDetails';
 import { capitalizeText, formatSignedHours, type Formatter } from '@Locales/formatter';
-
-/** "Monday, 11 January", with the year if it is not the year of `now`. */
-export function formatFullDate(formatter: Formatter, epochDay: number, now: number): string {
-  const isCurrentYear = getYear(epochDay) === getYear(getUtcWallTime(now).epochDay);
-  return capitalizeText(formatter.formatDate(epochDay, isCurrentYear ? 'full' : 'fullWithYear'));
-}
 
 /** "IST · UTC+5:30", or "UTC+4" for a zone without an abbreviation. */
 export function formatZoneLabel({ t }: Formatter, timeZone: string, instant: number): string {

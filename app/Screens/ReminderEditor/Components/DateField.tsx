@@ -2,9 +2,9 @@ import { ListGroup } from '@Components/ListGroup';
 import { ListRow } from '@Components/ListRow';
 import { useServices } from '@Contexts/RuntimeContext';
 import type { ReminderTiming } from '@Domain/reminder';
-import { formatIsoDate, getWallTime, getYear, parseIsoDate } from '@Domain/wallTime';
+import { formatIsoDate, getWallTime, parseIsoDate } from '@Domain/wallTime';
 import { useDeviceStore, useFormatter } from '@Hooks/useStores';
-import { capitalizeText } from '@Locales/formatter';
+import { formatFullDate } from '@Locales/formatter';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
@@ -25,24 +25,23 @@ interface DateFieldProps {
 export function DateField({ timing, cityName }: DateFieldProps): ReactElement {
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
-  const { formatDate } = useFormatter();
+  const formatter = useFormatter();
   const fieldStyles = useFieldStyles();
   const { setValue, isInvalid } = useFormField('onceDate');
   const { isVisible, openSheet, closeSheet } = useSheetState();
-  const today = useDeviceStore(({ now }) => getWallTime(now, timing.timeZone).epochDay);
+  const currentEpochDay = useDeviceStore(({ now }) => getWallTime(now, timing.timeZone).epochDay);
 
-  const epochDay = timing.onceDate === null ? today : parseIsoDate(timing.onceDate);
-  const isCurrentYear = getYear(epochDay) === getYear(today);
-  const date = capitalizeText(formatDate(epochDay, isCurrentYear ? 'full' : 'fullWithYear'));
+  const epochDay = timing.onceDate === null ? currentEpochDay : parseIsoDate(timing.onceDate);
+  const dateText = formatFullDate(formatter, epochDay, currentEpochDay);
   const label = t(timing.mode === 'beforeEvent' ? 'editor.eventDate' : 'editor.date');
 
   return (
     <>
       <ListGroup style={isInvalid && fieldStyles.invalidOutline}>
         <ListRow
-          aria-label={`${label}, ${date}`}
+          aria-label={`${label}, ${dateText}`}
           icon={CalendarDays}
-          title={date}
+          title={dateText}
           trailingIcon={ChevronDown}
           onPress={openSheet}
         />
@@ -52,8 +51,8 @@ export function DateField({ timing, cityName }: DateFieldProps): ReactElement {
         isVisible={isVisible}
         mode="date"
         title={`${label} · ${cityName}`}
-        value={{ epochDay: Math.max(epochDay, today), minuteOfDay: 0 }}
-        minimumEpochDay={today}
+        value={{ epochDay: Math.max(epochDay, currentEpochDay), minuteOfDay: 0 }}
+        minimumEpochDay={currentEpochDay}
         onCancel={closeSheet}
         onConfirm={(wallTime) => {
           closeSheet();

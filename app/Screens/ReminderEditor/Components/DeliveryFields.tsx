@@ -46,7 +46,7 @@ export function DeliveryFields(): ReactElement {
       </ListGroup>
       <SoundSheet
         isVisible={isVisible}
-        selectedSound={soundId}
+        selectedSoundId={soundId}
         onSelect={sound.setValue}
         onClose={closeSheet}
       />

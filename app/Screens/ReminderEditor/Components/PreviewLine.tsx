@@ -26,7 +26,7 @@ interface PreviewLineProps {
   isPinned: boolean;
 }
 
-/** States when the reminder fires next, in its zone and in the user's. */
+/** Shows the next occurrence of the reminder, in its zone and in the user's. */
 export function PreviewLine({
   timing,
   invalidField,
@@ -97,7 +97,7 @@ const useStyles = createThemedStyles((colors) => ({
   lines: { gap: 2 },
   card: {
     marginTop: SPACING.gap,
-    paddingHorizontal: SPACING.medium + 2,
+    paddingHorizontal: SPACING.cardInset,
     paddingVertical: SPACING.medium,
     borderRadius: RADIUS.control,
     backgroundColor: colors.accentSurface,

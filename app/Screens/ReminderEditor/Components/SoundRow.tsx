@@ -1,6 +1,6 @@
 import { AppText } from '@Components/AppText';
-import { PressableSurface } from '@Components/PressableSurface';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@Constants/theme';
+import { PressableSurface, TOUCH_TARGET_STYLE } from '@Components/PressableSurface';
+import { RADIUS, SPACING } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeContext';
 import { createThemedStyles } from '@Hooks/createThemedStyles';
 import Check from 'lucide-react-native/icons/check';
@@ -47,14 +47,14 @@ export function SoundRow({
         <PressableSurface
           aria-label={t(isPlaying ? 'sounds.stop' : 'sounds.play', { name })}
           onPress={onTogglePlayback}
-          style={styles.discTarget}
+          style={TOUCH_TARGET_STYLE}
         >
           <View style={[styles.disc, isPlaying && styles.playingDisc]}>
             <PlaybackIcon size={14} color={playbackColor} fill={playbackColor} />
           </View>
         </PressableSurface>
       ) : (
-        <View aria-hidden style={styles.discTarget}>
+        <View aria-hidden style={TOUCH_TARGET_STYLE}>
           <Smartphone size={22} color={colors.secondaryText} />
         </View>
       )}
@@ -86,12 +86,6 @@ export function SoundRow({
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, paddingLeft: 10 },
-  discTarget: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   disc: { padding: 11, borderRadius: RADIUS.pill, backgroundColor: colors.accentSurface },
   playingDisc: { backgroundColor: colors.accent },
   option: {

@@ -1,7 +1,7 @@
 import { Button } from '@Components/Button';
 import { ListGroup } from '@Components/ListGroup';
 import { Sheet } from '@Components/Sheet';
-import { BUNDLED_SOUND_IDS, resolveSoundId, type SoundId } from '@Domain/sound';
+import { BUNDLED_SOUND_IDS, type SoundId } from '@Domain/sound';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,8 +10,7 @@ import { SoundRow } from './SoundRow';
 
 interface SoundSheetProps {
   isVisible: boolean;
-  /** An unknown id selects the default. */
-  selectedSound: string;
+  selectedSoundId: SoundId;
   /** The sheet stays open, so that the user can compare sounds. */
   onSelect(soundId: SoundId): void;
   onClose(): void;
@@ -19,13 +18,12 @@ interface SoundSheetProps {
 
 export function SoundSheet({
   isVisible,
-  selectedSound,
+  selectedSoundId,
   onSelect,
   onClose,
 }: SoundSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { playingSound, playSound, stopSound } = useSoundPreview(isVisible);
-  const selectedSoundId = resolveSoundId(selectedSound);
+  const { playingSoundId, playSound, stopSound } = useSoundPreview(isVisible);
 
   function selectSound(soundId: SoundId): void {
     onSelect(soundId);
@@ -47,9 +45,9 @@ export function SoundSheet({
             key={soundId}
             name={t(`sounds.names.${soundId}`)}
             isSelected={soundId === selectedSoundId}
-            isPlaying={soundId === playingSound}
+            isPlaying={soundId === playingSoundId}
             onSelect={() => selectSound(soundId)}
-            onTogglePlayback={() => (soundId === playingSound ? stopSound() : playSound(soundId))}
+            onTogglePlayback={() => (soundId === playingSoundId ? stopSound() : playSound(soundId))}
           />
         ))}
       </ListGroup>

@@ -11,7 +11,7 @@ import { Pressable, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useFieldStyles } from '../styles';
 
-/** The fraction of `lengthLimit` from which the counter shows. */
+/** The fraction of `lengthLimit` from which the counter is visible. */
 const COUNTER_THRESHOLD = 0.75;
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -41,7 +41,7 @@ export function TextField({
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [wasTruncated, setWasTruncated] = useState(false);
-  const length = countCodePoints(value);
+  const codePointCount = countCodePoints(value);
 
   function handleChangeText(editedText: string): void {
     const limitedText = limitEditedText(value, editedText, lengthLimit);
@@ -65,9 +65,9 @@ export function TextField({
           <AppText variant="marker" color="secondaryText" style={styles.label}>
             {label}
           </AppText>
-          {length >= lengthLimit * COUNTER_THRESHOLD && (
+          {codePointCount >= lengthLimit * COUNTER_THRESHOLD && (
             <AppText variant="marker" color="secondaryText">
-              {`${length}/${lengthLimit}`}
+              {`${codePointCount}/${lengthLimit}`}
             </AppText>
           )}
         </View>
@@ -89,7 +89,7 @@ export function TextField({
           ]}
         />
       </Pressable>
-      {(wasTruncated || length === lengthLimit) && (
+      {(wasTruncated || codePointCount === lengthLimit) && (
         <AppText role="alert" variant="secondary" color="secondaryText" style={styles.limit}>
           {t('editor.lengthLimit', { max: lengthLimit })}
         </AppText>

@@ -1,5 +1,5 @@
 import { AppText } from '@Components/AppText';
-import { PressableSurface } from '@Components/PressableSurface';
+import { PressableSurface, TOUCH_TARGET_STYLE } from '@Components/PressableSurface';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeContext';
 import { createThemedStyles } from '@Hooks/createThemedStyles';
@@ -48,7 +48,7 @@ export function WeekdayDiscs({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onPress(option.value)}
-            style={styles.target}
+            style={TOUCH_TARGET_STYLE}
           >
             <View
               style={[
@@ -71,12 +71,6 @@ export function WeekdayDiscs({
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', justifyContent: 'space-between' },
-  target: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

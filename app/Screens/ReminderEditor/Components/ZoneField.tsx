@@ -5,8 +5,8 @@ import { PressableSurface } from '@Components/PressableSurface';
 import { SPACING } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { ClockLocation } from '@Domain/city';
-import { getCityClock } from '@Domain/clock';
-import { useDeviceStore, useFormatter } from '@Hooks/useStores';
+import { useCurrentClock } from '@Hooks/useCurrentClock';
+import { useFormatter } from '@Hooks/useStores';
 import { preventLineBreaks } from '@Locales/formatter';
 import { useNavigation } from '@react-navigation/native';
 import type { ZoneSelection } from '@Routes/routeParams';
@@ -30,11 +30,9 @@ export function ZoneField({ location, onChange }: ZoneFieldProps): ReactElement 
   const { isLargeText, screenWidth } = useTheme();
   const fieldStyles = useFieldStyles();
   const { language, formatOffset } = useFormatter();
-  const instant = useDeviceStore((state) => state.now);
-  const userTimeZone = useDeviceStore((state) => state.timeZone);
   const { isVisible, openSheet, closeSheet } = useSheetState();
 
-  const clock = getCityClock({ instant, timeZone: location.timeZone, userTimeZone });
+  const clock = useCurrentClock(location.timeZone);
   const name = location.names[language];
   const details = [
     location.countryNames[language],

@@ -11,7 +11,7 @@ import { useEffect, useState } from 'react';
 export type EditorNavigation = StackScreenProps<'ReminderEditor'>['navigation'];
 
 export interface ExitGuard {
-  isQuestionVisible: boolean;
+  isConfirmationVisible: boolean;
   confirmExit(): void;
   cancelExit(): void;
   /** Disables the guard, then calls `navigateAway` as soon as the editor is the top screen. */
@@ -42,7 +42,7 @@ export function useExitGuard(hasUnsavedChanges: boolean): ExitGuard {
   }
 
   return {
-    isQuestionVisible: blockedAction !== null && exit === null && isFocused,
+    isConfirmationVisible: blockedAction !== null && exit === null,
     confirmExit: () => blockedAction && exitEditor(() => navigation.dispatch(blockedAction)),
     cancelExit: () => setBlockedAction(null),
     exitEditor,

@@ -8,7 +8,7 @@ interface SheetState {
   closeSheet(): void;
 }
 
-/** The visibility of a sheet or picker, which is hidden while another screen covers the editor. */
+/** `isVisible` is false while the editor is unfocused, which closes a native picker or stops a sound. */
 export function useSheetState(): SheetState {
   const isFocused = useIsFocused();
   const [isOpen, setIsOpen] = useState(false);

@@ -6,7 +6,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 interface SoundPreview {
-  playingSound: BundledSoundId | null;
+  playingSoundId: BundledSoundId | null;
   playSound(soundId: BundledSoundId): void;
   stopSound(): void;
 }
@@ -37,7 +37,7 @@ export function useSoundPreview(isEnabled: boolean): SoundPreview {
   }, [request, showToast, soundPlayer, t]);
 
   return {
-    playingSound: request?.soundId ?? null,
+    playingSoundId: request?.soundId ?? null,
     playSound: (soundId) => setRequest({ soundId }),
     stopSound: () => setRequest(null),
   };

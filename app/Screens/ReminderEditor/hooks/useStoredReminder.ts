@@ -15,7 +15,7 @@ interface StoredReminder {
   deleteStoredReminder(): Promise<boolean>;
 }
 
-/** Follows the stored record of the edited reminder. Its changes never replace the form's values. */
+/** Subscribes to the stored record of the edited reminder. It never changes the form values. */
 export function useStoredReminder({ initialReminder }: EditorSession): StoredReminder {
   const deleteReminder = useDeleteReminder();
   const now = useDeviceStore((device) => device.now);

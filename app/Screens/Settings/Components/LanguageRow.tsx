@@ -4,7 +4,6 @@ import { Sheet } from '@Components/Sheet';
 import { LANGUAGES, type LanguageSetting } from '@Domain/language';
 import { useSettingsStore } from '@Hooks/useStores';
 import { useUpdateSettings } from '@Hooks/useUpdateSettings';
-import { useIsFocused } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Languages from 'lucide-react-native/icons/languages';
@@ -17,7 +16,6 @@ export function LanguageRow(): ReactElement {
   const { t } = useTranslation();
   const language = useSettingsStore((state) => state.language);
   const updateSettings = useUpdateSettings();
-  const isFocused = useIsFocused();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = t('settings.language.label');
 
@@ -35,11 +33,7 @@ export function LanguageRow(): ReactElement {
         trailingIcon={ChevronRight}
         onPress={() => setIsSheetOpen(true)}
       />
-      <Sheet
-        isVisible={isSheetOpen && isFocused}
-        onClose={() => setIsSheetOpen(false)}
-        title={title}
-      >
+      <Sheet isVisible={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={title}>
         <ListGroup role="radiogroup" aria-label={title}>
           {LANGUAGE_SETTINGS.map((setting) => (
             <ListRow

@@ -22,7 +22,7 @@ export function SyncExplanation({ status, reason }: SyncStatusState): ReactEleme
   const { syncCoordinator } = useRuntime();
 
   if (reason === 'unsupportedPlatform') {
-    return <SectionNote>{t('settings.sync.notes.unsupportedPlatform')}</SectionNote>;
+    return <SectionNote>{t('syncStatus.notes.unsupportedPlatform')}</SectionNote>;
   }
   if (reason !== null) {
     const retryAction = {
@@ -32,14 +32,14 @@ export function SyncExplanation({ status, reason }: SyncStatusState): ReactEleme
     return (
       <Banner
         icon={PROBLEM_ICONS[reason]}
-        title={t(`settings.sync.problems.${reason}.title`)}
-        message={t(`settings.sync.problems.${reason}.message`)}
+        title={t(`syncStatus.problems.${reason}.title`)}
+        message={t(`syncStatus.problems.${reason}.message`)}
         action={reason === 'requestFailed' ? retryAction : undefined}
       />
     );
   }
   if (status === 'offline' || status === 'off') {
-    return <SectionNote>{t(`settings.sync.notes.${status}`)}</SectionNote>;
+    return <SectionNote>{t(`syncStatus.notes.${status}`)}</SectionNote>;
   }
   return null;
 }

@@ -6,7 +6,6 @@ import { Toggle } from '@Components/Toggle';
 import { useServices } from '@Contexts/RuntimeContext';
 import { useSettingsStore, useSyncStatusStore } from '@Hooks/useStores';
 import { useUpdateSettings } from '@Hooks/useUpdateSettings';
-import { useIsFocused } from '@react-navigation/native';
 import type { SyncStatus } from '@Stores/syncStatusStore';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -35,7 +34,6 @@ export function SyncSection(): ReactElement {
   const syncEnabled = useSettingsStore((state) => state.syncEnabled);
   const { status, reason } = useSyncStatusStore((state) => state);
   const updateSettings = useUpdateSettings();
-  const isFocused = useIsFocused();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function toggleSync(isEnabled: boolean): void {
@@ -50,14 +48,14 @@ export function SyncSection(): ReactElement {
 
   return (
     <>
-      <SectionLabel>{t('settings.sync.title')}</SectionLabel>
+      <SectionLabel>{t('syncStatus.title')}</SectionLabel>
       <ListGroup>
         <ListRow
           icon={Cloud}
-          title={t('settings.sync.toggle')}
+          title={t('syncStatus.toggle')}
           trailing={
             <Toggle
-              label={t('settings.sync.toggle')}
+              label={t('syncStatus.toggle')}
               value={isSupported && syncEnabled}
               disabled={!isSupported}
               onChange={toggleSync}
@@ -66,17 +64,17 @@ export function SyncSection(): ReactElement {
         />
         <ListRow
           icon={RefreshCw}
-          title={t('settings.sync.status')}
-          value={t(`settings.sync.statuses.${status}`)}
+          title={t('syncStatus.status')}
+          value={t(`syncStatus.statuses.${status}`)}
           trailingIcon={STATUS_ICONS[status]}
         />
       </ListGroup>
       <SyncExplanation status={status} reason={reason} />
       <ConfirmSheet
-        isVisible={isConfirming && isFocused}
-        title={t('settings.sync.confirm.title')}
-        message={t('settings.sync.confirm.message')}
-        confirmLabel={t('settings.sync.confirm.action')}
+        isVisible={isConfirming}
+        title={t('syncStatus.confirm.title')}
+        message={t('syncStatus.confirm.message')}
+        confirmLabel={t('syncStatus.confirm.action')}
         onConfirm={confirmAccount}
         onCancel={() => setIsConfirming(false)}
       />

@@ -13,7 +13,7 @@ export function WidgetCitiesRow({ onPress }: { onPress(): void }): ReactElement 
   const { t, language } = useFormatter();
   const { isLargeText } = useTheme();
   const cities = useWidgetCities();
-  const title = t('settings.widgetCities.title');
+  const title = t('widgetCities.title');
 
   const flags = (
     <View style={[styles.flags, isLargeText && styles.fullWidth]}>

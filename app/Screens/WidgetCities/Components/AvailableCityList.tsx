@@ -25,15 +25,15 @@ export function AvailableCityList(props: AvailableCityListProps): ReactElement |
 
   return (
     <>
-      <SectionLabel>{t('settings.widgetCities.available')}</SectionLabel>
-      {isLimitReached && <SectionNote>{t('settings.widgetCities.limitNote')}</SectionNote>}
+      <SectionLabel>{t('widgetCities.available')}</SectionLabel>
+      {isLimitReached && <SectionNote>{t('widgetCities.limitNote')}</SectionNote>}
       <ListGroup>
         {cities.map((city) => (
           <ListRow
             key={city.id}
             leading={<Flag countryCode={city.countryCode} />}
             title={city.names[language]}
-            aria-label={t('settings.widgetCities.add', { city: city.names[language] })}
+            aria-label={t('widgetCities.add', { city: city.names[language] })}
             trailingIcon={CirclePlus}
             disabled={isLimitReached}
             onPress={() => onSelect(city)}

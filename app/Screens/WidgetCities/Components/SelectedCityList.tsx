@@ -51,7 +51,7 @@ export function SelectedCityList(props: SelectedCityListProps): ReactElement {
   return (
     <>
       <SectionLabel>
-        {t('settings.widgetCities.selected', {
+        {t('widgetCities.selected', {
           selectedCount: cities.length,
           maxCount: MAX_WIDGET_CITY_COUNT,
         })}
@@ -87,7 +87,7 @@ export function SelectedCityList(props: SelectedCityListProps): ReactElement {
           />
         )}
       />
-      {isEditable && <SectionNote>{t('settings.widgetCities.orderNote')}</SectionNote>}
+      {isEditable && <SectionNote>{t('widgetCities.orderNote')}</SectionNote>}
     </>
   );
 }

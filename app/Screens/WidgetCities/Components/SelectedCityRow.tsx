@@ -57,7 +57,7 @@ export function SelectedCityRow(props: SelectedCityRowProps): ReactElement {
       {onRemove && (
         <IconButton
           icon={CircleMinus}
-          label={t('settings.widgetCities.remove', { city: name })}
+          label={t('widgetCities.remove', { city: name })}
           onPress={onRemove}
         />
       )}
@@ -70,7 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: SPACING.medium + 2,
+    paddingLeft: SPACING.cardInset,
     borderRadius: RADIUS.control,
     backgroundColor: colors.surface,
   },

@@ -46,7 +46,7 @@ export function WidgetColumn(props: WidgetColumnProps): ReactElement {
   const periodSuffix = period === null ? '' : ` ${period}`;
   const dayMarker = formatter.formatDayDifference(clock.dayDifference);
 
-  function fitFont(
+  function getFittedFont(
     maxSize: number,
     textWidthEm: number,
     padding = 0,
@@ -60,11 +60,11 @@ export function WidgetColumn(props: WidgetColumnProps): ReactElement {
     };
   }
 
-  const timeFont = fitFont(
+  const timeFont = getFittedFont(
     timeSize,
     estimateTextWidthEm(digits) + estimateTextWidthEm(periodSuffix) * PERIOD_SIZE_RATIO,
   );
-  const markerFont = fitFont(MARKER_SIZE, estimateTextWidthEm(dayMarker), MARKER_PADDING);
+  const markerFont = getFittedFont(MARKER_SIZE, estimateTextWidthEm(dayMarker), MARKER_PADDING);
   const padding = { paddingTop: TOP_INSET * scale, paddingHorizontal: inset * scale };
 
   return (
@@ -81,7 +81,7 @@ export function WidgetColumn(props: WidgetColumnProps): ReactElement {
         </View>
         <Text
           numberOfLines={1}
-          style={[styles.semibold, fitFont(nameSize, estimateTextWidthEm(name)), { color }]}
+          style={[styles.semibold, getFittedFont(nameSize, estimateTextWidthEm(name)), { color }]}
         >
           {name}
         </Text>

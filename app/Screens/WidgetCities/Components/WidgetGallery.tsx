@@ -31,10 +31,10 @@ export function WidgetGallery({ cities }: { cities: City[] }): ReactElement {
         />
         <View accessible style={[styles.instructions, !isLargeText && styles.column]}>
           <AppText variant="label" weight="semibold">
-            {t('settings.widgetCities.howTo.title')}
+            {t('widgetCities.howTo.title')}
           </AppText>
           <AppText variant="secondary" color="secondaryText">
-            {t('settings.widgetCities.howTo.message')}
+            {t('widgetCities.howTo.message')}
           </AppText>
         </View>
       </View>

@@ -19,7 +19,7 @@ interface WidgetPreviewProps {
   scale: number;
 }
 
-/** A live picture of a widget; targets/widget draws the real one. */
+/** A React Native rendering of the native widget in targets/widget. */
 export function WidgetPreview({ family, cities, size, scale }: WidgetPreviewProps): ReactElement {
   const { t, language, formatTime } = useFormatter();
   const instant = useDeviceStore((state) => state.now);
@@ -36,7 +36,7 @@ export function WidgetPreview({ family, cities, size, scale }: WidgetPreviewProp
     <View
       accessible
       role="img"
-      aria-label={t(`settings.widgetCities.${family}Preview`, { cities: summary })}
+      aria-label={t(`widgetCities.${family}Preview`, { cities: summary })}
       style={[styles.widget, size, { borderRadius: RADIUS.sheet * scale }]}
     >
       {columns.map(({ city, clock }) => (
