@@ -1,5 +1,3 @@
-import { SERVICE_TIMEOUT_MS } from '@Utils/withTimeout';
-
 import { getClockRow, getClockRows } from './support/clocks';
 import { openTab } from './support/controls';
 import { getPendingNotifications, getUploadedRecordCount } from './support/device';
@@ -8,6 +6,7 @@ import {
   ASYNC_FAULTS,
   buildFaults,
   clearFaultsAndRetry,
+  disableServiceTimeouts,
   installFaults,
   setFaults,
 } from './support/faults';
@@ -25,15 +24,6 @@ const SCHEDULER_METHODS = [
 ];
 const SYNC_METHODS = ['syncStore.getStatus', 'syncStore.pullRecords'];
 const OPTIONAL_METHODS = ['pushGateway.registerDevice', 'quickActionMenu.setActions'];
-
-/** Drops every timer as long as a service timeout, so that a hanging call never times out. */
-function disableServiceTimeouts(page) {
-  return page.addInitScript((timeoutMs) => {
-    const { setTimeout } = window;
-    window.setTimeout = (callback, delayMs, ...args) =>
-      delayMs >= timeoutMs ? 0 : setTimeout(callback, delayMs, ...args);
-  }, SERVICE_TIMEOUT_MS);
-}
 
 test('shows every row while location, scheduling and sync hang', async ({ page }) => {
   const methods = [GEOLOCATOR_METHODS, SCHEDULER_METHODS, SYNC_METHODS, OPTIONAL_METHODS].flat();

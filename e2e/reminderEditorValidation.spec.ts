@@ -137,7 +137,7 @@ test('validates the form before it adds a calendar event', async ({ page }) => {
 test('keeps the input after a failed save and saves on the next attempt', async ({ page }) => {
   await installFaults(page);
   await openTitledReminder(page);
-  await setFaults(page, { 'keyValueStorage.setString': 'throws' });
+  await setFaults(page, { 'userDatabase.executeTransaction': 'rejects' });
   await pressButton(page, 'Save');
   await expect(getToast(page, 'Couldn’t save that.')).toBeVisible();
   await setFaults(page, {});

@@ -15,7 +15,7 @@ const VARIANTS = VIEWPORTS.flatMap((viewport) =>
   ),
 );
 
-for (const state of SCREEN_STATES) {
+for (const state of SCREEN_STATES.filter(({ isLoading }) => !isLoading)) {
   test(`${state.name} has no clipped or overlapping text in any language or size`, async ({
     page,
   }) => {

@@ -16,8 +16,9 @@ export function useDeleteReminder(): (
   return useCallback(
     async ({ id, title }) => {
       const isDeleted = await attemptWrite(() => actions.deleteReminder(id));
-      if (isDeleted)
+      if (isDeleted) {
         showUndoToast(t('reminders.deleted', { title }), () => actions.restoreReminder(id));
+      }
       return isDeleted;
     },
     [actions, attemptWrite, showUndoToast, t],

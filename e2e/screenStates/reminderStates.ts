@@ -56,6 +56,15 @@ export const REMINDER_STATES: ScreenState[] = [
     },
   },
   {
+    name: 'reminders-over-limit',
+    parameters: { scenario: 'full' },
+    async openState(page) {
+      await openRemindersTab(page);
+      await saveReminders(page, [buildReminder()]);
+      await page.getByText('Only the next 60 are scheduled').waitFor();
+    },
+  },
+  {
     name: 'confirmation',
     parameters: DEMO,
     async openState(page) {

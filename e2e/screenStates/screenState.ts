@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { updateDeviceSettings } from '../support/device';
+import { disableServiceTimeouts } from '../support/faults';
 import { buildPreviewPath, configureLaunch, type PreviewParameters } from '../support/preview';
 
 export interface ScreenState {
@@ -9,6 +10,8 @@ export interface ScreenState {
   parameters?: PreviewParameters;
   /** Runs in the page before the app starts. */
   configureServices?: NonNullable<Window['configureServices']>;
+  /** True for a state that shows only a spinner. Service timeouts are disabled to keep it. */
+  isLoading?: boolean;
   /** Navigates from the launch screen to the state, in English. */
   openState?(page: Page): Promise<unknown>;
   /** Shows transient content again after a change of language, text size or viewport. */
@@ -25,8 +28,12 @@ export interface DisplayVariant {
 export async function openScreenState(page: Page, state: ScreenState) {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   if (state.configureServices) await configureLaunch(page, state.configureServices);
+  if (state.isLoading) await disableServiceTimeouts(page);
   await page.goto(buildPreviewPath(state.parameters));
-  await page.getByRole('heading').first().waitFor({ timeout: 60_000 });
+  await page
+    .getByRole(state.isLoading ? 'progressbar' : 'heading')
+    .first()
+    .waitFor({ timeout: 60_000 });
   await state.openState?.(page);
 }
 

@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { SERVICE_TIMEOUT_MS } from '@Utils/withTimeout';
 
 import { pressButton } from './controls';
 
@@ -82,4 +83,13 @@ export function advanceUntilVisible(locator: Locator) {
     return false;
   }
   return expect.poll(advanceClock, { intervals: [50], timeout: 30_000 }).toBe(true);
+}
+
+/** Drops every timer as long as a service timeout, so that a hanging call never times out. */
+export function disableServiceTimeouts(page: Page) {
+  return page.addInitScript((timeoutMs) => {
+    const { setTimeout } = window;
+    window.setTimeout = (callback, delayMs, ...args) =>
+      delayMs >= timeoutMs ? 0 : setTimeout(callback, delayMs, ...args);
+  }, SERVICE_TIMEOUT_MS);
 }
