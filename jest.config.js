@@ -23,13 +23,18 @@ const sharedConfig = {
   ],
 };
 
-/** The `.test.tsx` files render React Native's implementation for `platform`. */
+/**
+ * The `.test.tsx` files render React Native's implementation for `platform`. A file named
+ * `.ios.test.tsx` or `.android.test.tsx` runs for that platform only.
+ */
 function buildPlatformProject(platform) {
+  const otherPlatform = platform === 'ios' ? 'android' : 'ios';
   return {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.tsx'],
+    testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.tsx$`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupScreenTests.ts'],
   };
