@@ -9,7 +9,7 @@ import { ignoreRejection } from '@Utils/ignoreRejection';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-/** The native pickers work on instants, so wall-clock values travel in the UTC fields of a Date. */
+/** The native pickers work on instants, so wall-clock values are passed in the UTC fields of a Date. */
 const PICKER_TIME_ZONE = 'UTC';
 
 /** The iOS picker ignores `is24Hour` and takes its hour cycle from the locale. */

@@ -3,7 +3,7 @@ import type { Geolocator } from '@Services/Geolocator';
 import type { PermissionStatus } from '@Services/PermissionStatus';
 import * as Location from 'expo-location';
 
-/** An older position can date from before a journey. */
+/** An older position can be in a city that the user has left. */
 const MAX_POSITION_AGE_MS = 10 * MS_PER_MINUTE;
 
 export function createGeolocator(): Geolocator {

@@ -2,7 +2,7 @@ import notifee, { type Event, EventType, type Notification } from '@notifee/reac
 import type { KeyValueStorage } from '@Services/KeyValueStorage';
 import type { Scheduler } from '@Services/Scheduler';
 import { readStoredValue, writeStoredValue } from '@Services/storedValue';
-import { createEmitter } from '@Utils/emitter';
+import { createBufferedEmitter, createEmitter } from '@Utils/emitter';
 import { ignoreRejection } from '@Utils/ignoreRejection';
 import * as z from 'zod/mini';
 
@@ -23,25 +23,15 @@ export interface NotificationEvents extends Pick<Scheduler, 'onDelivery' | 'onPr
  */
 export function createNotificationEvents(storage: KeyValueStorage): NotificationEvents {
   const deliveryEmitter = createEmitter();
-  const pressEmitter = createEmitter<string>();
+  const pressEmitter = createBufferedEmitter<string>();
   let pressedIds = readStoredValue(storage, PRESSED_IDS_KEY, z.array(z.string()), []);
-  let pressListenerCount = 0;
-  let bufferedReminderId: string | null = null;
-
-  function flushBufferedPress(): void {
-    const reminderId = bufferedReminderId;
-    if (reminderId === null || pressListenerCount === 0) return;
-    bufferedReminderId = null;
-    pressEmitter.emitEvent(reminderId);
-  }
 
   /** Rejects, after notifying the listeners, if the id cannot be stored. */
   async function handlePress(payload: Notification | undefined): Promise<void> {
     const notification = parsePayload(payload);
     if (!notification || pressedIds.includes(notification.id)) return;
     pressedIds = [notification.id, ...pressedIds].slice(0, MAX_PRESSED_ID_COUNT);
-    bufferedReminderId = notification.reminderId;
-    flushBufferedPress();
+    pressEmitter.emitEvent(notification.reminderId);
     writeStoredValue(storage, PRESSED_IDS_KEY, pressedIds);
   }
 
@@ -60,15 +50,10 @@ export function createNotificationEvents(storage: KeyValueStorage): Notification
     handleEvent,
     onDelivery: deliveryEmitter.addListener,
     onPress(listener) {
-      const removeListener = pressEmitter.addListener(listener);
-      pressListenerCount += 1;
-      flushBufferedPress();
+      const unsubscribe = pressEmitter.addListener(listener);
       // Read here, not at creation: a headless start has no Android activity to read it from.
       ignoreRejection(handleInitialNotification());
-      return () => {
-        removeListener();
-        pressListenerCount -= 1;
-      };
+      return unsubscribe;
     },
   };
 }

@@ -17,7 +17,7 @@ const HAS_PROMPTED_KEY = 'hasPromptedForNotifications';
 /** Android 13 introduced the notification permission prompt. */
 const FIRST_API_LEVEL_WITH_PROMPT = 33;
 
-export type NotifeeScheduler = Scheduler & NotificationEvents;
+type NotifeeScheduler = Scheduler & NotificationEvents;
 
 export function createScheduler(storage: KeyValueStorage): NotifeeScheduler {
   /** Android reports DENIED before its first prompt too. */

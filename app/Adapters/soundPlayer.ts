@@ -19,7 +19,7 @@ export function createSoundPlayer(): SoundPlayer {
       const { signal } = currentPlayback;
       // The user asked to hear the sound, so the silent switch does not mute it.
       await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
-      if (!signal.aborted) await playUntilEnd(soundId, signal);
+      if (!signal.aborted) await playSoundToEnd(soundId, signal);
     },
 
     stopSound() {
@@ -28,7 +28,7 @@ export function createSoundPlayer(): SoundPlayer {
   };
 }
 
-async function playUntilEnd(soundId: BundledSoundId, signal: AbortSignal): Promise<void> {
+async function playSoundToEnd(soundId: BundledSoundId, signal: AbortSignal): Promise<void> {
   const player = createAudioPlayer(SOUND_ASSETS[soundId]);
   try {
     await new Promise<void>((resolve, reject) => {
@@ -40,7 +40,7 @@ async function playUntilEnd(soundId: BundledSoundId, signal: AbortSignal): Promi
       player.play();
     });
   } finally {
-    // pause() gives the audio session back to other apps; remove() alone does not stop playback.
+    // pause() deactivates the audio session; remove() alone does not stop playback.
     player.pause();
     player.remove();
     player.release();

@@ -15,7 +15,7 @@ export async function openUserDatabase(): Promise<SqlDatabase> {
 
 /**
  * Opens a copy of the bundled city database in the cache directory, which backups exclude. A failed
- * query deletes the copy, so that the next call replaces a damaged file.
+ * query deletes the copy, so that the next call replaces a corrupt file.
  */
 export async function openCityDatabase(): Promise<SqlDatabase> {
   const directory = new Directory(Paths.cache, CITY_DIRECTORY_NAME);

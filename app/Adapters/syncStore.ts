@@ -5,6 +5,7 @@ import {
   SyncQuotaError,
   type SyncStore,
 } from '@Services/SyncStore';
+import { compareStrings } from '@Utils/compareStrings';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { Platform } from 'react-native';
@@ -54,7 +55,9 @@ export function createSyncStore(): SyncStore | null {
       items[marker] = ACCOUNT_MARKER_VALUE;
     }
 
-    const entries = Object.entries(items).sort(([first], [second]) => (first < second ? -1 : 1));
+    const entries = Object.entries(items).sort(([first], [second]) =>
+      compareStrings(first, second),
+    );
     const [firstMarker, ...otherMarkers] = entries.map(([key]) => key).filter(isAccountMarker);
     const accountIds: RemoteSnapshot['accountIds'] = [
       firstMarker ?? (await writeMarker(ACCOUNT_MARKER_PREFIX + randomUUID())),
@@ -87,7 +90,10 @@ export function createSyncStore(): SyncStore | null {
 
     onRemoteChange(listener) {
       function handleExternalChange({ reason }: CloudKVExternalChangeEvent): void {
-        if (reason === CloudKVChangeReason.AccountChange) createdMarker = markerToRestore = null;
+        if (reason === CloudKVChangeReason.AccountChange) {
+          createdMarker = null;
+          markerToRestore = null;
+        }
         if (reason === CloudKVChangeReason.InitialSync) markerToRestore = createdMarker;
         listener(CHANGE_BY_REASON[reason]);
       }

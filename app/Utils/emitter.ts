@@ -22,3 +22,23 @@ export function createEmitter<Event = void>(): Emitter<Event> {
 export function combineSubscriptions(subscriptions: (Unsubscribe | undefined)[]): Unsubscribe {
   return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());
 }
+
+/** Keeps the latest event that is emitted without a listener, and passes it to the next listener. */
+export function createBufferedEmitter<Event>(): Emitter<Event> {
+  const listeners = new Set<(event: Event) => void>();
+  let bufferedEvent: Event | undefined;
+
+  function emitEvent(event: Event): void {
+    bufferedEvent = listeners.size === 0 ? event : undefined;
+    [...listeners].forEach((listener) => listener(event));
+  }
+
+  return {
+    emitEvent,
+    addListener(listener) {
+      listeners.add(listener);
+      if (bufferedEvent !== undefined) emitEvent(bufferedEvent);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,24 +1,17 @@
 // Checks dist/ after `expo export --platform ios --platform android --source-maps`.
 import assert from 'node:assert/strict';
-import { statSync } from 'node:fs';
 import { it } from 'node:test';
 
-import { readProjectFile, resolveProjectPath } from '../projectFiles';
-
-const EXPORT_DIRECTORY = 'dist';
-const BYTES_PER_MEGABYTE = 1_000_000;
-const MAX_BUNDLE_MEGABYTES = 6.5;
+import { readProjectFile } from '../projectFiles';
+import { MAX_BUNDLE_MEGABYTES, readExportedBundle } from './exportedBundle';
 
 /** Source maps list paths from the project root, with a leading slash. */
 const TOOLING_SOURCE_PATTERN = /^\/(dev|test|e2e|bench|scripts|node_modules\/sql\.js)\//;
 
-const { fileMetadata } = JSON.parse(readProjectFile(EXPORT_DIRECTORY, 'metadata.json'));
-
 for (const platform of ['ios', 'android']) {
-  const bundlePath = resolveProjectPath(EXPORT_DIRECTORY, fileMetadata[platform].bundle);
+  const { bundlePath, megabytes } = readExportedBundle(platform);
 
   it(`${platform}: the Hermes bundle is at most ${MAX_BUNDLE_MEGABYTES} MB`, (context) => {
-    const megabytes = statSync(bundlePath).size / BYTES_PER_MEGABYTE;
     context.diagnostic(`${platform}: ${megabytes.toFixed(2)} MB`);
 
     assert.match(bundlePath, /\.hbc$/);

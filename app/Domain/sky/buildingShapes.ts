@@ -8,7 +8,7 @@ export interface BuildingShape {
 }
 
 /** Returns the outline of a building whose highest point is at `height`. */
-export type RoofStyle = (width: number, height: number) => string;
+type RoofStyle = (width: number, height: number) => string;
 
 /** No roof starts more than this far below the highest point of its building. */
 export const MAX_ROOF_HEIGHT = 3;

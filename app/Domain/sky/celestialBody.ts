@@ -9,7 +9,7 @@ import {
 } from './geometry';
 
 /** The centre of the sun, or of the moon at night. */
-export interface CelestialPosition extends Point {
+interface CelestialPosition extends Point {
   /** False where text leaves no space for the disc; only a dimmed glow is drawn. */
   isDiscVisible: boolean;
 }
@@ -37,14 +37,14 @@ export const DIMMED_GLOW_OPACITY = 0.42;
 
 /** The minimum distance from the centre of the disc to text. */
 const CLEARANCE = DISC_RADIUS + 7;
-const MAX_TRAVEL_WIDTH = 96;
+const MAX_ARC_WIDTH = 96;
 const ZENITH_Y = 26;
 const HORIZON_INSET = 11;
 const MOONRISE_ALTITUDE = 0.62;
 /** An exponent above 1 keeps the sun near the skyline through dawn and dusk. */
 const SUN_ALTITUDE_EXPONENT = 1.4;
 /** Bounds the glow where text covers the whole width, as fractions of the width. */
-const FALLBACK_TRAVEL = { start: 0.6, end: 0.85 };
+const FALLBACK_ARC_INTERVAL = { start: 0.6, end: 0.85 };
 
 const DAYLIGHT_MINUTES = PHASE_START_MINUTES.night - PHASE_START_MINUTES.dawn;
 
@@ -60,16 +60,21 @@ export function getCelestialPosition(minuteOfDay: number, layout: SkyLayout): Ce
   const horizonY = height - HORIZON_INSET;
   const arcY = interpolateNumber(horizonY, ZENITH_Y, getAltitude(progress, phase));
 
-  const column = findTravelInterval(textRects, width);
+  const columnInterval = findArcInterval(textRects, width);
   const lineYs = isTwilight ? [] : textRects.map((rect) => rect.y + rect.height / 2);
   for (const y of [arcY, ...lineYs.filter((lineY) => lineY >= ZENITH_Y)]) {
-    const travel = column ?? findTravelInterval(getAdjacentRects(textRects, y), width);
-    if (travel) {
-      return { x: interpolateNumber(travel.start, travel.end, progress), y, isDiscVisible: true };
+    const arcInterval = columnInterval ?? findArcInterval(getAdjacentRects(textRects, y), width);
+    if (arcInterval) {
+      return {
+        x: interpolateNumber(arcInterval.start, arcInterval.end, progress),
+        y,
+        isDiscVisible: true,
+      };
     }
   }
 
-  const x = width * interpolateNumber(FALLBACK_TRAVEL.start, FALLBACK_TRAVEL.end, progress);
+  const x =
+    width * interpolateNumber(FALLBACK_ARC_INTERVAL.start, FALLBACK_ARC_INTERVAL.end, progress);
   const belowTextY = getTextBottom(layout) + CLEARANCE;
   const isOnHorizon = isTwilight && belowTextY <= height - DISC_RADIUS / 2;
   return { x, y: isOnHorizon ? belowTextY : arcY, isDiscVisible: isOnHorizon };
@@ -95,7 +100,7 @@ function getAltitude(progress: number, phase: DayPhase): number {
 }
 
 /** Returns the range of x for the centre of the disc within the widest gap between `rects`. */
-function findTravelInterval(rects: readonly Rect[], width: number): Interval | null {
+function findArcInterval(rects: readonly Rect[], width: number): Interval | null {
   const rightEdge = { x: width, width: 0 };
   let widestGap: Interval = { start: 0, end: 0 };
   let start = 0;
@@ -104,8 +109,8 @@ function findTravelInterval(rects: readonly Rect[], width: number): Interval | n
     start = Math.max(start, rect.x + rect.width);
   }
 
-  const travelWidth = Math.min(widestGap.end - widestGap.start - 2 * CLEARANCE, MAX_TRAVEL_WIDTH);
-  if (travelWidth < 0) return null;
+  const arcWidth = Math.min(widestGap.end - widestGap.start - 2 * CLEARANCE, MAX_ARC_WIDTH);
+  if (arcWidth < 0) return null;
   const centerX = (widestGap.start + widestGap.end) / 2;
-  return { start: centerX - travelWidth / 2, end: centerX + travelWidth / 2 };
+  return { start: centerX - arcWidth / 2, end: centerX + arcWidth / 2 };
 }

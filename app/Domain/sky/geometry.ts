@@ -16,6 +16,10 @@ export interface SkyLayout extends Size {
   textRects: readonly Rect[];
 }
 
+export function clampNumber(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
+
 export function interpolateNumber(start: number, end: number, ratio: number): number {
   return start + (end - start) * ratio;
 }

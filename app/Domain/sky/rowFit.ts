@@ -1,7 +1,9 @@
 import { TEXT_VARIANTS } from '@Constants/typography';
 import { estimateTextWidthEm } from '@Utils/textWidth';
 
-export interface RowFitInput {
+import { clampNumber } from './geometry';
+
+interface RowFitInput {
   name: string;
   /** The width inside the padding of the row, divided by the font scale. */
   contentWidth: number;
@@ -29,5 +31,5 @@ export function getNameScale({ name, contentWidth, uses24HourClock }: RowFitInpu
   const availableWidthEm = nameWidth / TEXT_VARIANTS.city.fontSize;
   const longestWordWidthEm = Math.max(...name.split(/[ -]/).map(estimateTextWidthEm));
   if (longestWordWidthEm * MIN_NAME_SCALE > availableWidthEm) return null;
-  return Math.min(Math.max(availableWidthEm / estimateTextWidthEm(name), MIN_NAME_SCALE), 1);
+  return clampNumber(availableWidthEm / estimateTextWidthEm(name), MIN_NAME_SCALE, 1);
 }

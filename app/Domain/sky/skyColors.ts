@@ -6,7 +6,7 @@ import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../duration';
 import { mixColors } from './color';
 import { getTextBottom, type SkyLayout } from './geometry';
 
-export interface SkylineColors {
+interface SkylineColors {
   farColor: string;
   nearColor: string;
 }

@@ -10,10 +10,10 @@ import {
   PLAIN_SKYSCRAPERS,
   TREES,
 } from './buildingShapes';
-import { interpolateNumber, type Point } from './geometry';
+import { clampNumber, interpolateNumber, type Point } from './geometry';
 import { createRandomGenerator, pickRandomItem, type RandomGenerator } from './random';
 
-export type WindowLighting = 'none' | 'evening' | 'afterMidnight';
+type WindowLighting = 'none' | 'evening' | 'afterMidnight';
 
 /** SVG paths in a box that is `SKYLINE_HEIGHT` tall. */
 export interface Skyline {
@@ -83,13 +83,13 @@ export function getWindowLighting(minuteOfDay: number): WindowLighting {
 }
 
 function getDensity(population: number): number {
-  const boundedPopulation = Math.min(Math.max(population, TOWN_POPULATION), MEGACITY_POPULATION);
+  const boundedPopulation = clampNumber(population, TOWN_POPULATION, MEGACITY_POPULATION);
   return (
     Math.log(boundedPopulation / TOWN_POPULATION) / Math.log(MEGACITY_POPULATION / TOWN_POPULATION)
   );
 }
 
-/** Fills the width with buildings whose heights follow a bell curve around `centerX`. */
+/** Fills the width with buildings whose heights follow a Gaussian curve around `centerX`. */
 function generateBuildings(
   { getRandom, width, density, centerX }: CityProfile,
   peakHeights: readonly [number, number],

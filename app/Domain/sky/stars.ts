@@ -1,9 +1,9 @@
-import { getDistanceToRects, type Point, type SkyLayout } from './geometry';
+import { clampNumber, getDistanceToRects, type Point, type SkyLayout } from './geometry';
 import { createRandomGenerator } from './random';
 import { getSkyHour } from './skyColors';
 import { SKYLINE_HEIGHT } from './skyline';
 
-export interface Star extends Point {
+interface Star extends Point {
   isBright: boolean;
 }
 
@@ -29,5 +29,5 @@ export function generateStars(seed: number, { width, height, textRects }: SkyLay
 /** Rises from 0 to 1 during dusk and stays at 1 until dawn. */
 export function getStarOpacity(minuteOfDay: number): number {
   const ratio = (getSkyHour(minuteOfDay) - FADE_START_HOUR) / (FADE_END_HOUR - FADE_START_HOUR);
-  return Math.min(Math.max(ratio, 0), 1);
+  return clampNumber(ratio, 0, 1);
 }
