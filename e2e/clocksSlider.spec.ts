@@ -14,7 +14,8 @@ const EARLY_MORNING = '2027-01-11T12:20:00Z';
 async function goToNextTuesday(page: Page) {
   await getClockRow(page, 'location').click();
   await goToTime(page, '19 January 2027', '09:00');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  // A closing sheet is aria-hidden until it unmounts.
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
 }
 
 test('advances every row by 3 h on a drag and returns to now on Reset', async ({ page }) => {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { pickDate, pickTime, pressButton } from './controls';
-import { dragTouch, getCenter } from './gestures';
+import { dragTouch, getCenter, waitUntilActionable } from './gestures';
 import { openApp, type PreviewParameters } from './preview';
 import { saveCities } from './userData';
 
@@ -29,6 +29,7 @@ export function getClockRows(page: Page) {
 /** Drags the thumb from the centre to `offsetHours`. */
 export async function dragSlider(page: Page, offsetHours: number) {
   const slider = page.getByTestId('time-slider');
+  await waitUntilActionable(slider);
   const { width } = await slider.boundingBox();
   const center = await getCenter(slider);
   const distance = (offsetHours / 24) * (width - 2 * SLIDER_INSET);
