@@ -133,6 +133,15 @@ export function formatFullDate(
   return capitalizeText(formatDate(epochDay, isCurrentYear ? 'full' : 'fullWithYear'));
 }
 
+/** "14 h ahead of you" or "3 h behind you", for a nonzero `differenceMinutes`. */
+export function formatOffsetPhrase(
+  { t, formatDuration }: Formatter,
+  differenceMinutes: number,
+): string {
+  const duration = formatDuration(Math.abs(differenceMinutes));
+  return t(differenceMinutes > 0 ? 'clocks.row.ahead' : 'clocks.row.behind', { duration });
+}
+
 /** "+5:30", "−0:15" or "+14". */
 export function formatSignedHours(offsetMinutes: number): string {
   const hours = Math.floor(Math.abs(offsetMinutes) / MINUTES_PER_HOUR);

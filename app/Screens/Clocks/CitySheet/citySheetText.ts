@@ -1,7 +1,12 @@
 import type { SharedTime } from '@Domain/sharedTimes';
 import { getUtcOffsetMinutes } from '@Domain/timeZone';
 import { getZoneAbbreviation, type ZoneTransition } from '@Domain/zoneDetails';
-import { capitalizeText, formatSignedHours, type Formatter } from '@Locales/formatter';
+import {
+  capitalizeText,
+  formatOffsetPhrase,
+  formatSignedHours,
+  type Formatter,
+} from '@Locales/formatter';
 
 /** "IST · UTC+5:30", or "UTC+4" for a zone without an abbreviation. */
 export function formatZoneLabel({ t }: Formatter, timeZone: string, instant: number): string {
@@ -12,9 +17,7 @@ export function formatZoneLabel({ t }: Formatter, timeZone: string, instant: num
 
 export function formatOffsetDifference(formatter: Formatter, differenceMinutes: number): string {
   if (differenceMinutes === 0) return formatter.t('citySheet.sameTime');
-  const duration = formatter.formatDuration(Math.abs(differenceMinutes));
-  const key = differenceMinutes > 0 ? 'clocks.row.ahead' : 'clocks.row.behind';
-  return capitalizeText(formatter.t(key, { duration }));
+  return capitalizeText(formatOffsetPhrase(formatter, differenceMinutes));
 }
 
 export function formatTransition(formatter: Formatter, transition: ZoneTransition | null): string {

@@ -6,7 +6,7 @@ import { useClocksStores, useTimeShiftStore } from '../ClocksContext';
 
 /**
  * Returns the instant that the screen displays. While `isVisible` is false it skips slider steps
- * and catches up once the slider has settled.
+ * and updates once the slider has settled.
  */
 export function useDisplayedInstant(isVisible: boolean): number {
   const { timeShift } = useClocksStores();

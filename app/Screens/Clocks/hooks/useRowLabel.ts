@@ -1,5 +1,6 @@
 import type { CityClock } from '@Domain/clock';
 import { useFormatter } from '@Hooks/useStores';
+import { formatOffsetPhrase } from '@Locales/formatter';
 import { useMemo } from 'react';
 
 /** Returns a row as one sentence: "Tokyo, Japan, 09:00, +1 day, Day, 14 h ahead of you". */
@@ -7,13 +8,11 @@ export function useRowLabel(name: string, caption: string, clock: CityClock): st
   const formatter = useFormatter();
   const { offsetDifferenceMinutes } = clock;
 
-  const offsetPhrase = useMemo(() => {
-    if (offsetDifferenceMinutes === 0) return '';
-    const duration = formatter.formatDuration(Math.abs(offsetDifferenceMinutes));
-    return formatter.t(offsetDifferenceMinutes > 0 ? 'clocks.row.ahead' : 'clocks.row.behind', {
-      duration,
-    });
-  }, [formatter, offsetDifferenceMinutes]);
+  const offsetPhrase = useMemo(
+    () =>
+      offsetDifferenceMinutes === 0 ? '' : formatOffsetPhrase(formatter, offsetDifferenceMinutes),
+    [formatter, offsetDifferenceMinutes],
+  );
 
   return [
     name,

@@ -8,7 +8,6 @@ import { useTheme } from '@Contexts/ThemeContext';
 import { getNextOccurrences, getOnceFireInstant } from '@Domain/occurrences';
 import type { Reminder } from '@Domain/reminder';
 import { createThemedStyles } from '@Hooks/createThemedStyles';
-import { useIsFocused } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,19 +18,14 @@ import { Countdown } from './Countdown';
 import { FireTimeCard } from './FireTimeCard';
 
 interface ConfirmationSheetProps {
-  /** The sheet is open while this is defined and the screen is focused. */
+  /** Undefined closes the sheet. */
   reminder: Reminder | undefined;
   onClose(): void;
 }
 
 export function ConfirmationSheet({ reminder, onClose }: ConfirmationSheetProps): ReactElement {
-  const isFocused = useIsFocused();
   return (
-    <Sheet
-      isVisible={isFocused && reminder !== undefined}
-      onClose={onClose}
-      label={reminder?.title}
-    >
+    <Sheet isVisible={reminder !== undefined} onClose={onClose} label={reminder?.title}>
       {reminder && <ConfirmationContent reminder={reminder} onClose={onClose} />}
     </Sheet>
   );
