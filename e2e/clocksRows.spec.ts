@@ -46,16 +46,16 @@ test('changes the time and the phase on the minute', async ({ page }) => {
   await expect(getClockRow(page, 'location')).toHaveAccessibleName(/18:00, Dusk$/);
 });
 
-for (const { title, isReduceMotionEnabled, expectedEventNames } of [
+for (const { title, isReduceMotionEnabled, expectedProperties } of [
   {
     title: 'crossfades sky and text at a phase change',
     isReduceMotionEnabled: false,
-    expectedEventNames: ['animationstart', 'transitionrun'],
+    expectedProperties: ['color', 'opacity'],
   },
   {
     title: 'skips the crossfade with Reduce Motion',
     isReduceMotionEnabled: true,
-    expectedEventNames: [],
+    expectedProperties: [],
   },
 ]) {
   test(title, async ({ page }) => {
@@ -63,18 +63,16 @@ for (const { title, isReduceMotionEnabled, expectedEventNames } of [
     const row = getClockRow(page, 'location');
     await updateDeviceSettings(page, { isReduceMotionEnabled });
     await expect(row.locator('radialGradient')).toBeAttached();
-    const eventNames = await row.evaluateHandle((element) => {
+    const propertyNames = await row.evaluateHandle((element) => {
       const names = new Set<string>();
-      for (const name of ['animationstart', 'transitionrun']) {
-        element.addEventListener(name, () => names.add(name));
-      }
+      element.addEventListener('transitionrun', ({ propertyName }) => names.add(propertyName));
       return names;
     });
 
     await setDeviceTime(page, '2027-01-11T23:00Z');
 
     await expect(row.getByText('New York')).toHaveCSS('color', 'rgb(255, 255, 255)');
-    expect(await eventNames.evaluate((names) => [...names].sort())).toEqual(expectedEventNames);
+    expect(await propertyNames.evaluate((names) => [...names].sort())).toEqual(expectedProperties);
   });
 }
 

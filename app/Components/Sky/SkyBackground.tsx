@@ -1,6 +1,5 @@
 import type { ClockLocation } from '@Domain/city';
 import { getDayPhase } from '@Domain/dayPhase';
-import { MINUTES_PER_HOUR } from '@Domain/duration';
 import { getCelestialPosition, GLOW_RADIUS } from '@Domain/sky/celestialBody';
 import type { SkyLayout } from '@Domain/sky/geometry';
 import { generateSkyline } from '@Domain/sky/skyline';
@@ -56,11 +55,7 @@ function Scenery({
         <CelestialBody phase={phase} isDiscVisible={isDiscVisible} />
       </View>
       {(phase === 'dawn' || phase === 'day') && <CloudLayer seed={seed} layout={layout} />}
-      <SkylineLayer
-        skyline={skyline}
-        width={layout.width}
-        hour={Math.floor(minuteOfDay / MINUTES_PER_HOUR)}
-      />
+      <SkylineLayer skyline={skyline} width={layout.width} minuteOfDay={minuteOfDay} />
     </>
   );
 }

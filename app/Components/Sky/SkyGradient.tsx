@@ -1,54 +1,84 @@
 import { SKY_CROSSFADE_DURATION_MS, SKY_STOP_OFFSETS } from '@Constants/skyPalette';
 import { useTheme } from '@Contexts/ThemeContext';
+import { getDayPhase } from '@Domain/dayPhase';
 import type { SkyLayout } from '@Domain/sky/geometry';
 import { getGradientOffsets, getGradientStops } from '@Domain/sky/skyColors';
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo, type ReactElement } from 'react';
+import { createContext, memo, type ReactElement, useContext, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { css } from 'react-native-reanimated';
-
-import { useOutgoingMinute } from './useOutgoingMinute';
+import Animated from 'react-native-reanimated';
 
 interface SkyGradientProps {
   minuteOfDay: number;
   layout: SkyLayout | null;
 }
 
-const FADE_OUT_STYLE = {
-  ...StyleSheet.absoluteFill,
-  animationName: css.keyframes({ from: { opacity: 1 }, to: { opacity: 0 } }),
-  animationDuration: SKY_CROSSFADE_DURATION_MS,
-  animationFillMode: 'forwards',
-} as const;
+interface LayerProps {
+  layout: SkyLayout | null;
+  /** An inactive layer keeps the colours that it last displayed. */
+  isActive: boolean;
+}
 
-/** Fills its parent with the gradient of `minuteOfDay`, and crossfades when the phase changes. */
+/** Carries the minute past Reanimated's wrapper, which is too slow to render on every step. */
+const MinuteContext = createContext(0);
+
+/**
+ * Fills its parent with the gradient of `minuteOfDay`. Two layers alternate at each phase change,
+ * and the upper one fades in or out, so that a crossfade mounts nothing.
+ */
 export function SkyGradient({ minuteOfDay, layout }: SkyGradientProps): ReactElement {
-  const { isReduceMotionEnabled } = useTheme();
-  const outgoingMinute = useOutgoingMinute(minuteOfDay, layout !== null && !isReduceMotionEnabled);
+  const phase = getDayPhase(minuteOfDay);
+  const [layerState, setLayerState] = useState({ phase, isUpperActive: false });
+  if (phase !== layerState.phase) {
+    setLayerState({ phase, isUpperActive: !layerState.isUpperActive });
+  }
+  const isUpperActive = layout !== null && layerState.isUpperActive;
+
   return (
     <>
-      <Gradient minuteOfDay={minuteOfDay} layout={layout} />
-      {outgoingMinute !== null && (
-        <OutgoingGradient key={outgoingMinute} minuteOfDay={outgoingMinute} layout={layout} />
+      <GradientLayer minuteOfDay={minuteOfDay} layout={layout} isActive={!isUpperActive} />
+      {layout && (
+        // A constant value spares the inactive layer the context updates.
+        <MinuteContext value={isUpperActive ? minuteOfDay : 0}>
+          <UpperLayer layout={layout} isActive={isUpperActive} />
+        </MinuteContext>
       )}
     </>
   );
 }
 
-const Gradient = memo(function Gradient({ minuteOfDay, layout }: SkyGradientProps): ReactElement {
+const UpperLayer = memo(function UpperLayer(props: LayerProps): ReactElement {
+  const { isReduceMotionEnabled } = useTheme();
   return (
-    <LinearGradient
-      colors={getGradientStops(minuteOfDay)}
-      locations={layout ? getGradientOffsets(layout) : SKY_STOP_OFFSETS}
-      style={StyleSheet.absoluteFill}
-    />
-  );
-});
-
-const OutgoingGradient = memo(function OutgoingGradient(props: SkyGradientProps): ReactElement {
-  return (
-    <Animated.View style={FADE_OUT_STYLE}>
-      <Gradient {...props} />
+    <Animated.View
+      style={[
+        StyleSheet.absoluteFill,
+        {
+          opacity: props.isActive ? 1 : 0,
+          transitionProperty: isReduceMotionEnabled ? 'none' : 'opacity',
+          transitionDuration: SKY_CROSSFADE_DURATION_MS,
+        },
+      ]}
+    >
+      <ContextGradientLayer {...props} />
     </Animated.View>
   );
 });
+
+function ContextGradientLayer(props: LayerProps): ReactElement {
+  return <GradientLayer {...props} minuteOfDay={useContext(MinuteContext)} />;
+}
+
+const GradientLayer = memo(
+  function GradientLayer({ minuteOfDay, layout }: SkyGradientProps & LayerProps): ReactElement {
+    return (
+      <LinearGradient
+        colors={getGradientStops(minuteOfDay)}
+        locations={layout ? getGradientOffsets(layout) : SKY_STOP_OFFSETS}
+        style={StyleSheet.absoluteFill}
+      />
+    );
+  },
+  // Skips the render of an inactive layer.
+  (_previousProps, nextProps) => !nextProps.isActive,
+);

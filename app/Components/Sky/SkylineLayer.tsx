@@ -1,6 +1,5 @@
 import { WINDOW_COLOR } from '@Constants/skyPalette';
-import { MINUTES_PER_HOUR } from '@Domain/duration';
-import { getSkylineColors } from '@Domain/sky/skyColors';
+import { getSkylineColorMinute, getSkylineColors } from '@Domain/sky/skyColors';
 import { getWindowLighting, type Skyline, SKYLINE_HEIGHT } from '@Domain/sky/skyline';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,18 +8,32 @@ import Svg, { Path } from 'react-native-svg';
 interface SkylineLayerProps {
   skyline: Skyline;
   width: number;
-  /** Colours change by the hour, because any prop change rasterizes the whole Svg again. */
-  hour: number;
+  minuteOfDay: number;
 }
 
-export const SkylineLayer = memo(function SkylineLayer({
+export function SkylineLayer({ skyline, width, minuteOfDay }: SkylineLayerProps): ReactElement {
+  return (
+    <SkylineDrawing
+      skyline={skyline}
+      width={width}
+      colorMinute={getSkylineColorMinute(minuteOfDay)}
+      windowPath={skyline.windowPaths[getWindowLighting(minuteOfDay)]}
+    />
+  );
+}
+
+const SkylineDrawing = memo(function SkylineDrawing({
   skyline,
   width,
-  hour,
-}: SkylineLayerProps): ReactElement {
-  const minuteOfDay = (hour + 0.5) * MINUTES_PER_HOUR;
-  const { farColor, nearColor } = getSkylineColors(minuteOfDay);
-  const windowPath = skyline.windowPaths[getWindowLighting(minuteOfDay)];
+  colorMinute,
+  windowPath,
+}: {
+  skyline: Skyline;
+  width: number;
+  colorMinute: number;
+  windowPath: string;
+}): ReactElement {
+  const { farColor, nearColor } = getSkylineColors(colorMinute);
   return (
     <Svg width={width} height={SKYLINE_HEIGHT} style={styles.skyline} aria-hidden>
       <Path d={skyline.farPath} fill={farColor} />

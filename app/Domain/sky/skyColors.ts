@@ -55,6 +55,16 @@ export function getGradientOffsets(layout: SkyLayout): readonly [number, number,
   return middleOffset > SKY_STOP_OFFSETS[1] ? [0, middleOffset, 1] : SKY_STOP_OFFSETS;
 }
 
+/**
+ * Returns the nearest full hour that is in the phase of `minuteOfDay`, because every colour change
+ * rasterizes a skyline again. The change falls on the half hour, away from the phase changes.
+ */
+export function getSkylineColorMinute(minuteOfDay: number): number {
+  const hourMinute =
+    (Math.round(minuteOfDay / MINUTES_PER_HOUR) * MINUTES_PER_HOUR) % MINUTES_PER_DAY;
+  return getDayPhase(hourMinute) === getDayPhase(minuteOfDay) ? hourMinute : hourMinute - 1;
+}
+
 export function getSkylineColors(minuteOfDay: number): SkylineColors {
   const phase = getDayPhase(minuteOfDay);
   const horizonColor = getGradientStops(minuteOfDay)[2];

@@ -3,7 +3,12 @@ import { DAY_PHASES, getDayPhase } from '@Domain/dayPhase';
 import { DIMMED_GLOW_OPACITY, getCelestialPosition, GLOW_STOPS } from '@Domain/sky/celestialBody';
 import { mixColors } from '@Domain/sky/color';
 import { interpolateNumber, type Point, type Rect, type SkyLayout } from '@Domain/sky/geometry';
-import { getGradientOffsets, getGradientStops, getSkyTextColor } from '@Domain/sky/skyColors';
+import {
+  getGradientOffsets,
+  getGradientStops,
+  getSkylineColorMinute,
+  getSkyTextColor,
+} from '@Domain/sky/skyColors';
 import { formatIsoTime, parseIsoTime } from '@Domain/wallTime';
 
 import { getContrast, MIN_CONTRAST } from '../../support/contrast';
@@ -95,5 +100,17 @@ describe('text contrast', () => {
     const { textColor, inverseTextColor } = SKY_PALETTE[phase];
 
     expect(getContrast(textColor, inverseTextColor)).toBeGreaterThanOrEqual(MIN_CONTRAST);
+  });
+});
+
+describe('getSkylineColorMinute', () => {
+  it.each([
+    ['12:29', '12:00'],
+    ['12:30', '13:00'],
+    ['17:45', '17:59'],
+    ['18:00', '18:00'],
+    ['23:45', '00:00'],
+  ])('maps %s to %s', (isoTime, expected) => {
+    expect(formatIsoTime(getSkylineColorMinute(parseIsoTime(isoTime)))).toBe(expected);
   });
 });

@@ -2,7 +2,6 @@ import { SkyGradient } from '@Components/Sky/SkyGradient';
 import { SkylineLayer } from '@Components/Sky/SkylineLayer';
 import { StarLayer } from '@Components/Sky/StarLayer';
 import type { City } from '@Domain/city';
-import { MINUTES_PER_HOUR } from '@Domain/duration';
 import type { Size } from '@Domain/sky/geometry';
 import { generateSkyline } from '@Domain/sky/skyline';
 import { getStarOpacity } from '@Domain/sky/stars';
@@ -33,11 +32,7 @@ export function WidgetSky({ city, minuteOfDay, size }: WidgetSkyProps): ReactEle
       <View style={{ opacity: getStarOpacity(minuteOfDay) }}>
         <StarLayer seed={city.id} layout={layout} />
       </View>
-      <SkylineLayer
-        skyline={skyline}
-        width={width}
-        hour={Math.floor(minuteOfDay / MINUTES_PER_HOUR)}
-      />
+      <SkylineLayer skyline={skyline} width={width} minuteOfDay={minuteOfDay} />
     </View>
   );
 }
