@@ -28,6 +28,8 @@ export function SelectedCityList(props: SelectedCityListProps): ReactElement {
   const { transitionDurationMs } = useTheme();
   // The grid keeps a dragged order until it remounts, so a failed write changes its key.
   const [failedMoveCount, setFailedMoveCount] = useState(0);
+  // The library runs a callback on every frame while auto-scroll is enabled.
+  const [isDragging, setIsDragging] = useState(false);
   // An empty selection means "the first saved cities", so the last city cannot be removed.
   const isEditable = cities.length > 1;
 
@@ -63,6 +65,7 @@ export function SelectedCityList(props: SelectedCityListProps): ReactElement {
         rowGap={SPACING.tiny}
         sortEnabled={isEditable}
         scrollableRef={scrollRef}
+        autoScrollEnabled={isDragging}
         overDrag="vertical"
         enableActiveItemSnap={false}
         activeItemScale={1.02}
@@ -71,9 +74,13 @@ export function SelectedCityList(props: SelectedCityListProps): ReactElement {
         itemExiting={null}
         activationAnimationDuration={transitionDurationMs}
         dropAnimationDuration={transitionDurationMs}
-        onDragStart={() => hapticFeedback.playImpact()}
+        onDragStart={() => {
+          hapticFeedback.playImpact();
+          setIsDragging(true);
+        }}
         onOrderChange={() => hapticFeedback.playSelection()}
         onDragEnd={({ fromIndex, toIndex }) => {
+          setIsDragging(false);
           const city = cities[fromIndex];
           if (city && fromIndex !== toIndex) void moveCity(city, toIndex);
         }}
