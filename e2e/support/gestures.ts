@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 interface Point {
   x: number;
@@ -45,8 +45,19 @@ export function waitUntilActionable(locator: Locator) {
   return locator.click({ trial: true });
 }
 
+/** A sortable list ignores touches until it has measured its rows and positioned them absolutely. */
+function isPositionedByList(row: Element) {
+  let element = row;
+  while (getComputedStyle(element).overflowY !== 'auto') {
+    if (getComputedStyle(element).position === 'absolute') return true;
+    element = element.parentElement;
+  }
+  return false;
+}
+
 /** Long-presses `row` of a sortable list and drops it above `targetRow`. */
 export async function dragRowAbove(row: Locator, targetRow: Locator) {
+  await expect.poll(() => row.evaluate(isPositionedByList)).toBe(true);
   await waitUntilActionable(row);
   const { x, y } = await getCenter(targetRow);
   await dragTouch(
